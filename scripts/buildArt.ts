@@ -1,0 +1,57 @@
+/** Writes the app icons, and the in-app art as data addresses that need no loading. */
+import { writeFileSync } from "node:fs";
+import sharp from "sharp";
+import svgpath from "svgpath";
+
+import { AVATARS } from "@/src/domain/avatars";
+import { TOYS } from "@/src/domain/toys";
+
+import * as art from "./drawings";
+
+// iOS's SVG renderer is reported to misdraw minified arcs, so paths are rewritten as curves.
+function toDataAddress(drawing: string) {
+  const portable = drawing.replace(
+    / d="([^"]+)"/g,
+    (_, path: string) => ` d="${svgpath(path).unarc().rel().round(2).toString()}"`,
+  );
+  return `data:image/svg+xml;base64,${Buffer.from(portable).toString("base64")}`;
+}
+
+function writeSet(name: string, drawings: Record<string, string>) {
+  const addresses = Object.entries(drawings).map(([id, drawing]) => [id, toDataAddress(drawing)]);
+  writeFileSync(`assets/art/${name}.json`, JSON.stringify(Object.fromEntries(addresses), null, 2));
+}
+
+const emojiSet = (ids: string[]) => Object.fromEntries(ids.map((id) => [id, art.emoji(id)]));
+
+const render = (body: string, side: number) =>
+  sharp(Buffer.from(art.svg(side, side, art.placed(body, 0, 0, side / 100))));
+
+async function main() {
+  writeSet("avatars", emojiSet(Object.keys(AVATARS)));
+  writeSet("toys", emojiSet(Object.keys(TOYS)));
+  writeSet("launch", { logo: art.svg(100, 100, art.appIcon), postbox: art.emoji("postbox") });
+  writeSet("scenes", {
+    wishes: art.emoji("wrapped-gift"),
+    locked: art.emoji("locked"),
+    activity: art.emoji("scissors"),
+    kindness: art.emoji("red-heart"),
+    joke: art.emoji("face-with-tears-of-joy"),
+    wax: art.svg(100, 100, art.waxStamp),
+    envelopeBack: art.svg(240, 160, art.envelope.back),
+    envelopePocket: art.svg(240, 160, art.envelope.pocket),
+    envelopeFlap: art.svg(240, 160, art.envelope.flap),
+    waiting: art.svg(360, 260, art.snowyNight("snowman")),
+    christmas: art.svg(360, 260, art.snowyNight("teddy-bear")),
+    over: art.svg(360, 260, art.snowyNight("deer")),
+  });
+
+  const mark = art.placed(art.sealedEnvelope, 26, 34, 0.2);
+  const silhouette = `<path d="M10 22H90L50 54ZM8 30L50 63L92 30V78H8Z" fill="#FFFFFF"/>`;
+  await render(art.appIcon, 1024).removeAlpha().toFile("assets/images/icon.png");
+  await render(art.appIcon, 48).toFile("assets/images/favicon.png");
+  await render(mark, 1024).toFile("assets/images/mark.png");
+  await render(silhouette, 96).toFile("assets/images/notification.png");
+}
+
+void main();

@@ -1,0 +1,57 @@
+/** Cuts the text and icon fonts down to what the app shows. */
+import { readFileSync, writeFileSync } from "node:fs";
+import subsetFont from "subset-font";
+
+const ICONS = `
+  alert-circle-outline arrow-collapse-up arrow-down arrow-left arrow-right arrow-up bell-off-outline
+  bell-outline bell-ring-outline calendar-star camera-outline cellphone-lock check chevron-right
+  close cog-outline crop-rotate crop-square dots-horizontal drag-horizontal-variant email-outline
+  email-seal-outline emoticon-happy-outline fingerprint fit-to-screen-outline gift-outline
+  image-broken-variant image-outline information-outline link-variant lock-open-variant-outline
+  lock-outline magnify-minus-outline magnify-plus-outline pencil-outline pine-tree-variant-outline
+  plus refresh rotate-right send-outline shield-account-outline star star-outline teddy-bear
+  trash-can-outline weather-night`
+  .trim()
+  .split(/\s+/);
+
+// Latin with its accents, and punctuation. Other scripts use the device's own font.
+const TEXT_RANGES = [
+  [0x20, 0x17f],
+  [0x218, 0x21b],
+  [0x300, 0x328],
+  [0x1ea0, 0x1ef9],
+  [0x1a0, 0x1b0],
+  [0x2010, 0x2026],
+  [0x20ac, 0x20ac],
+] as const;
+
+const fromPackage = (file: string) => readFileSync(require.resolve(file));
+
+async function writeSubset(source: string, name: string, codePoints: number[]) {
+  const font = await subsetFont(fromPackage(source), String.fromCodePoint(...codePoints), {
+    targetFormat: "sfnt",
+  });
+  writeFileSync(`assets/fonts/${name}.ttf`, font);
+}
+
+async function main() {
+  const letters = TEXT_RANGES.flatMap(([first, last]) =>
+    Array.from({ length: last - first + 1 }, (_, step) => first + step),
+  );
+  for (const weight of ["600SemiBold", "800ExtraBold"]) {
+    const source = `@expo-google-fonts/nunito/${weight}/Nunito_${weight}.ttf`;
+    await writeSubset(source, `Nunito-${weight.slice(3)}`, letters);
+  }
+
+  const table = fromPackage("@mdi/font/scss/_variables.scss").toString();
+  const glyphs = ICONS.map((name) => {
+    const hex = new RegExp(`"${name}": (\\w+)`).exec(table)?.[1];
+    if (!hex) throw new Error(`No Material Community icon is called ${name}`);
+    return [name, parseInt(hex, 16)] as const;
+  });
+  const codePoints = glyphs.map(([, codePoint]) => codePoint);
+  await writeSubset("@mdi/font/fonts/materialdesignicons-webfont.ttf", "Glyphs", codePoints);
+  writeFileSync("assets/fonts/glyphs.json", JSON.stringify(Object.fromEntries(glyphs), null, 2));
+}
+
+void main();

@@ -1,0 +1,67 @@
+import { Modal, ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { Dialog } from "react-native-paper";
+
+import { radius, size, space } from "@/constants/theme";
+import { dismissDialog, useDialog } from "@/src/store/dialogStore";
+
+import { ActionButton } from "./ui/ActionButton";
+import { InkText } from "./ui/InkText";
+import { themed, usePalette } from "./ui/themed";
+
+export function DialogHost() {
+  const styles = useStyles();
+  const { scrim } = usePalette();
+  const open = useDialog((dialog) => dialog.open);
+  const width = Math.min(size.dialog, useWindowDimensions().width - 2 * space.lg);
+  if (!open) return null;
+  return (
+    // The system's modal keeps screen readers and the keyboard inside the dialog.
+    <Modal transparent statusBarTranslucent aria-label={open.title} onRequestClose={dismissDialog}>
+      <Dialog
+        visible
+        theme={{ colors: { backdrop: scrim } }}
+        onDismiss={dismissDialog}
+        style={[styles.dialog, { width }]}
+      >
+        <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
+          {open.illustration}
+          <InkText look="title" role="heading" centred>
+            {open.title}
+          </InkText>
+          {open.message !== undefined && (
+            <InkText look="letter" centred>
+              {open.message}
+            </InkText>
+          )}
+          {open.choices.map(({ label, icon, isDestructive }, index) => (
+            <ActionButton
+              key={label}
+              label={label}
+              icon={icon}
+              tone={isDestructive ? "berry" : "primary"}
+              outlined
+              onPress={() => open.answer(index)}
+              style={styles.button}
+            />
+          ))}
+          <ActionButton label={open.dismissLabel} onPress={dismissDialog} style={styles.button} />
+        </ScrollView>
+      </Dialog>
+    </Modal>
+  );
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    dialog: {
+      alignSelf: "center",
+      maxHeight: "90%",
+      marginHorizontal: 0,
+      borderRadius: radius.button,
+      backgroundColor: palette.card,
+    },
+    scroller: { marginTop: 0 },
+    content: { alignItems: "center", gap: space.md, padding: space.lg },
+    button: { alignSelf: "stretch" },
+  }),
+);

@@ -1,0 +1,22 @@
+const FILE_NAME = /^[\w-]+\.webp$/;
+const QUOTED_FILE_NAMES = /"([\w-]+\.webp)/g;
+const THUMBNAIL_ENDING = ".thumb.webp";
+
+export const pictureFileName = (id: string) => `${id}.webp`;
+
+/** False for a built-in toy, which has no file. */
+export const isPictureFile = (path: string | null | undefined): path is string =>
+  typeof path === "string" && FILE_NAME.test(path);
+
+export const thumbnailOf = (picture: string) => picture.replace(/\.webp$/, THUMBNAIL_ENDING);
+
+export const withThumbnails = (pictures: string[]) =>
+  pictures.flatMap((picture) => [picture, thumbnailOf(picture)]);
+
+/** The pictures that a folder listing holds, counting one whose thumbnail alone is left. */
+export const picturesInFolder = (files: string[]) =>
+  [...new Set(files.map((file) => file.replace(THUMBNAIL_ENDING, ".webp")))].filter(isPictureFile);
+
+/** Searches stored text without parsing it, so a damaged record still protects its pictures. */
+export const picturesMentionedIn = (storedText: string) =>
+  Array.from(storedText.matchAll(QUOTED_FILE_NAMES), (match) => match[1]).filter(isPictureFile);

@@ -1,0 +1,67 @@
+import type { AvatarId } from "./avatars";
+
+export const REMINDER_MODES = ["off", "weekly", "daily"] as const;
+export type ReminderMode = (typeof REMINDER_MODES)[number];
+
+/** `opened` is all that Android can tell: its composer never says what the parent did. */
+export const MAIL_RESULTS = ["sent", "saved", "cancelled", "failed", "opened"] as const;
+export type MailResult = (typeof MAIL_RESULTS)[number];
+
+export type Settings = {
+  setupComplete: boolean;
+  reminderMode: ReminderMode;
+  currentSeason: number;
+  schemaVersion: number;
+};
+
+export type Postbox = {
+  id: string;
+  nickname: string;
+  avatarKind: "builtin" | "photo";
+  avatarId: AvatarId | null;
+  photoPath: string | null;
+  createdAt: string;
+  status: "writing" | "sealed";
+  season: number;
+};
+
+export type FrozenWish = {
+  title: string;
+  note: string;
+  favourite: boolean;
+  link: string | null;
+  picturePath: string | null;
+};
+
+export type Wish = FrozenWish & {
+  id: string;
+  postboxId: string;
+  order: number;
+  createdAt: string;
+  updatedAt: string;
+};
+
+export type LetterDraft = { postboxId: string; season: number; body: string; updatedAt: string };
+
+export type MailLogEntry = { at: string; result: MailResult };
+
+export type SealedLetter = {
+  id: string;
+  postboxId: string;
+  nickname: string;
+  season: number;
+  body: string;
+  wishSnapshot: FrozenWish[];
+  sealedAt: string;
+  emailLog: MailLogEntry[];
+};
+
+export type DoorProgress = { postboxId: string; season: number; openedDoors: number[] };
+
+export type AdventContent = { day: number; type: "activity" | "kindness" | "joke"; text: string };
+
+/** The wish editor's fields, as typed. */
+export type WishFields = Omit<FrozenWish, "link"> & { link: string };
+
+/** The wish being edited while the picker is open, in case Android restarts the app. */
+export type InterruptedWish = { postboxId: string; wishId: string | null; fields: WishFields };

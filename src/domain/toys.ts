@@ -1,0 +1,25 @@
+/** Built-in toy pictures: stored id, then the title it brings. Ids must never change. */
+export const TOYS = {
+  bicycle: "Bicycle",
+  "teddy-bear": "Teddy bear",
+  "soccer-ball": "Football",
+  locomotive: "Train set",
+  robot: "Robot",
+  "artist-palette": "Paints",
+  books: "Books",
+  guitar: "Guitar",
+  "kick-scooter": "Scooter",
+  "t-rex": "Dinosaur",
+  unicorn: "Unicorn",
+  "puzzle-piece": "Jigsaw",
+} as const;
+
+export type ToyId = keyof typeof TOYS;
+
+export const TOY_IDS = Object.keys(TOYS) as ToyId[];
+
+/** A toy takes the place of a file name in a wish's `picturePath`. */
+export const toyPicture = (toy: ToyId) => `toy:${toy}`;
+
+export const toyOf = (picturePath: string | null) =>
+  TOY_IDS.find((toy) => toyPicture(toy) === picturePath);

@@ -1,0 +1,71 @@
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import scenes from "@/assets/art/scenes.json";
+import { radius, size, space } from "@/constants/theme";
+import { Artwork } from "@/src/components/ui/Artwork";
+import { InkText } from "@/src/components/ui/InkText";
+import { themed } from "@/src/components/ui/themed";
+import { sleepsToChristmas } from "@/src/domain/christmasDates";
+import type { Postbox } from "@/src/domain/records";
+import { countInWords } from "@/src/domain/text";
+import { ChildPage } from "@/src/features/postboxes/components/ChildPage";
+import { useToday } from "@/src/store/todayStore";
+
+const SCENE_SHAPE = 260 / 360;
+
+function viewFor(sleeps: number) {
+  if (sleeps > 0) {
+    return {
+      scene: scenes.waiting,
+      headline: countInWords(sleeps, "sleep"),
+      line: "until Christmas Day",
+    };
+  }
+  return sleeps === 0
+    ? { scene: scenes.christmas, headline: "It's Christmas!", line: "Have a wonderful day." }
+    : {
+        scene: scenes.over,
+        headline: "See you next Christmas",
+        line: "Your letter stays in the family postbox.",
+      };
+}
+
+export function CountdownScreen({ postbox }: { postbox: Postbox }) {
+  const styles = useStyles();
+  const { scene, headline, line } = viewFor(sleepsToChristmas(useToday()));
+  const width = Math.min(useWindowDimensions().width, size.readable) - 2 * space.lg;
+  return (
+    <ChildPage postbox={postbox} title="Countdown" aboveTabs>
+      <View style={styles.card}>
+        <Artwork source={scene} width={width} height={width * SCENE_SHAPE} />
+        <View style={styles.words}>
+          <InkText
+            look="hero"
+            ink="berry"
+            centred
+            maxFontSizeMultiplier={1.2}
+            style={styles.headline}
+          >
+            {headline}
+          </InkText>
+          <InkText look="title" centred>
+            {line}
+          </InkText>
+        </View>
+      </View>
+    </ChildPage>
+  );
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    card: {
+      marginVertical: "auto",
+      overflow: "hidden",
+      borderRadius: radius.logo,
+      backgroundColor: palette.card,
+    },
+    words: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.xl },
+    headline: { fontSize: 44, lineHeight: 54 },
+  }),
+);

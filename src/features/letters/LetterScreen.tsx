@@ -1,0 +1,110 @@
+import { useNavigation } from "@react-navigation/native";
+import { Keyboard, StyleSheet } from "react-native";
+
+import { typeScale } from "@/constants/theme";
+import { ActionButton } from "@/src/components/ui/ActionButton";
+import { ButtonRow, rowStyles } from "@/src/components/ui/ButtonRow";
+import { FormField } from "@/src/components/ui/FormField";
+import type { GlyphName } from "@/src/components/ui/Glyph";
+import { letterLengthProblem } from "@/src/domain/inputRules";
+import { TEXT_LIMITS } from "@/src/domain/limits";
+import type { Postbox } from "@/src/domain/records";
+import { isBlank, isTooBigToStore, tidyParagraphs } from "@/src/domain/text";
+import { ChildPage } from "@/src/features/postboxes/components/ChildPage";
+import { SealedNotice } from "@/src/features/postboxes/components/SealedNotice";
+import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
+import { usePostboxPart } from "@/src/hooks/usePostbox";
+
+import { LetterSheet } from "./components/LetterSheet";
+import { useDraft } from "./hooks/useDraft";
+
+const PROMPTS: { label: string; icon: GlyphName; starter: string }[] = [
+  {
+    label: "A happy memory",
+    icon: "emoticon-happy-outline",
+    starter: "My happiest memory this year is ",
+  },
+  { label: "My Christmas wish", icon: "star-outline", starter: "My Christmas wish is " },
+];
+
+const TITLE = "My letter";
+
+export function LetterScreen({ postbox }: { postbox: Postbox }) {
+  const draft = usePostboxPart(postbox.id, "draft");
+  if (draft !== undefined && postbox.status === "writing") {
+    return <LetterEditor postbox={postbox} saved={draft} />;
+  }
+  return (
+    <ChildPage postbox={postbox} title={TITLE} aboveTabs>
+      {draft !== undefined && (
+        <>
+          <SealedNotice />
+          <LetterSheet
+            body={tidyParagraphs(draft)}
+            nickname={postbox.nickname}
+            season={postbox.season}
+          />
+        </>
+      )}
+    </ChildPage>
+  );
+}
+
+function LetterEditor({ postbox, saved }: { postbox: Postbox; saved: string }) {
+  const navigation = useNavigation();
+  const { text, write, save } = useDraft(postbox.id, saved);
+  const cannotBeKept = isTooBigToStore(text, TEXT_LIMITS.letter);
+  useLeaveGuard({ hasChanges: cannotBeKept });
+
+  const addStarter = (starter: string) =>
+    write(`${isBlank(text) ? "Dear Santa," : text.trimEnd()}\n\n${starter}`);
+
+  const review = () => {
+    save();
+    Keyboard.dismiss();
+    navigation.navigate("Review", { postboxId: postbox.id });
+  };
+
+  return (
+    <ChildPage
+      postbox={postbox}
+      title={TITLE}
+      aboveTabs
+      footer={
+        <ActionButton
+          label="Review"
+          icon="email-outline"
+          disabled={cannotBeKept}
+          onPress={review}
+        />
+      }
+    >
+      <ButtonRow>
+        {PROMPTS.map(({ label, icon, starter }) => (
+          <ActionButton
+            key={label}
+            label={label}
+            icon={icon}
+            outlined
+            onPress={() => addStarter(starter)}
+            style={rowStyles.grow}
+          />
+        ))}
+      </ButtonRow>
+      <FormField
+        label="Your letter"
+        placeholder="Dear Santa,"
+        value={text}
+        problem={letterLengthProblem(text)}
+        multiline
+        fills
+        onChangeText={write}
+        style={styles.paper}
+      />
+    </ChildPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  paper: { lineHeight: typeScale.letter.lineHeight },
+});

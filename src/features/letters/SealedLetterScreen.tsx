@@ -1,0 +1,82 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+import { useEffect } from "react";
+
+import { ActionButton } from "@/src/components/ui/ActionButton";
+import { InkText } from "@/src/components/ui/InkText";
+import { Notice } from "@/src/components/ui/Notice";
+import { Panel } from "@/src/components/ui/Panel";
+import { momentLabel } from "@/src/domain/dateLabels";
+import type { MailResult } from "@/src/domain/records";
+import { ParentPage } from "@/src/features/parent/components/ParentPage";
+import { renderWishLink } from "@/src/features/parent/components/WishLink";
+import { WishReading } from "@/src/features/wishes/components/WishReading";
+import { useSingleAction } from "@/src/hooks/useSingleAction";
+import { useFamily } from "@/src/store/familyStore";
+import { useIsParentMode } from "@/src/store/parentGate";
+import { openSealedLetter, sendCopy } from "@/src/store/sealedLetterActions";
+import { attempt } from "@/src/store/toastStore";
+
+import { LetterSheet } from "./components/LetterSheet";
+
+const LOG_LABELS: Record<MailResult, string> = {
+  sent: "Sent",
+  saved: "Saved as a draft",
+  cancelled: "Cancelled",
+  failed: "Failed",
+  opened: "Opened in the mail app",
+};
+
+export function SealedLetterScreen({ route }: StaticScreenProps<{ letterKey: string }>) {
+  const { letterKey } = route.params;
+  const letter = useFamily((family) => family.letters[letterKey]);
+  const isParentMode = useIsParentMode();
+  const { run, isBusy } = useSingleAction();
+
+  useEffect(() => {
+    if (isParentMode) void attempt(() => openSealedLetter(letterKey));
+  }, [isParentMode, letterKey]);
+
+  if (!letter) {
+    return (
+      <ParentPage title="Sealed letter">
+        {letter === null && (
+          <Notice message="This letter could not be read. What was stored has been kept." />
+        )}
+      </ParentPage>
+    );
+  }
+  return (
+    <ParentPage
+      title={`${letter.nickname}'s letter`}
+      subtitle={`Sealed ${momentLabel(letter.sealedAt)}`}
+      fixed
+      footer={
+        <ActionButton
+          label="Send Copy"
+          icon="send-outline"
+          disabled={isBusy}
+          onPress={() => run(() => sendCopy(letterKey))}
+        />
+      }
+    >
+      <WishReading
+        wishes={letter.wishSnapshot}
+        renderLink={renderWishLink}
+        above={
+          <>
+            <LetterSheet body={letter.body} nickname={letter.nickname} season={letter.season} />
+            {letter.emailLog.length > 0 && (
+              <Panel title="Email log">
+                {letter.emailLog.map(({ at, result }, index) => (
+                  <InkText key={index} ink={result === "failed" ? "berry" : "muted"}>
+                    {`${LOG_LABELS[result]} · ${momentLabel(at)}`}
+                  </InkText>
+                ))}
+              </Panel>
+            )}
+          </>
+        }
+      />
+    </ParentPage>
+  );
+}

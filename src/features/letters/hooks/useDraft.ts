@@ -1,0 +1,38 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useRef, useState } from "react";
+
+import { onLosingFocus } from "@/src/services/appStateService";
+import { saveDraft } from "@/src/store/letterActions";
+import { attempt } from "@/src/store/toastStore";
+
+const AUTOSAVE_MS = 2_000;
+
+/** The letter as typed. It reaches the store every 2 s, and whenever the editor is left. */
+export function useDraft(postboxId: string, saved: string) {
+  const [text, setText] = useState(saved);
+  const unsaved = useRef<string | null>(null);
+
+  const save = useCallback(() => {
+    const body = unsaved.current;
+    unsaved.current = null;
+    if (body !== null) void attempt(() => saveDraft(postboxId, body));
+  }, [postboxId]);
+
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setInterval(save, AUTOSAVE_MS);
+      const stopWatching = onLosingFocus(save);
+      return () => {
+        clearInterval(timer);
+        stopWatching();
+        save();
+      };
+    }, [save]),
+  );
+
+  const write = (body: string) => {
+    unsaved.current = body;
+    setText(body);
+  };
+  return { text, write, save };
+}

@@ -1,0 +1,73 @@
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
+
+import { ActionButton } from "@/src/components/ui/ActionButton";
+import { ButtonRow, rowStyles } from "@/src/components/ui/ButtonRow";
+import { PostboxAvatar } from "@/src/features/postboxes/components/PostboxAvatar";
+import { STATUS_LOOKS } from "@/src/features/postboxes/postboxStatus";
+import { WishReading } from "@/src/features/wishes/components/WishReading";
+import { usePostbox, usePostboxPart } from "@/src/hooks/usePostbox";
+import { useFamily } from "@/src/store/familyStore";
+import { unlockList } from "@/src/store/postboxActions";
+import { attempt, showToast } from "@/src/store/toastStore";
+
+import { LetterShelf } from "./components/LetterShelf";
+import { ParentPage } from "./components/ParentPage";
+import { renderWishLink } from "./components/WishLink";
+
+export function PostboxDetailScreen({ route }: StaticScreenProps<{ postboxId: string }>) {
+  const { postboxId } = route.params;
+  const navigation = useNavigation();
+  const postbox = usePostbox(postboxId);
+  const wishes = usePostboxPart(postboxId, "wishes");
+  const letterIndex = useFamily((family) => family.letterIndex);
+  if (!postbox) return null;
+
+  const reopen = () => {
+    unlockList(postboxId);
+    showToast(`${postbox.nickname} can change the list and letter again. The sealed copy is kept.`);
+  };
+
+  const above = (
+    <>
+      {postbox.status === "sealed" && (
+        <ActionButton
+          label="Unlock List"
+          icon="lock-open-variant-outline"
+          onPress={() => attempt(reopen)}
+        />
+      )}
+      <ButtonRow>
+        <ActionButton
+          label="Edit"
+          icon="pencil-outline"
+          outlined
+          onPress={() => navigation.navigate("PostboxForm", { postboxId })}
+          style={rowStyles.grow}
+        />
+        <ActionButton
+          label="Delete Postbox"
+          icon="trash-can-outline"
+          tone="berry"
+          outlined
+          onPress={() => navigation.navigate("DeletePostbox", { postboxId })}
+          style={rowStyles.grow}
+        />
+      </ButtonRow>
+      <LetterShelf
+        letters={letterIndex.filter((letter) => letter.postboxId === postboxId)}
+        onOpen={(letterKey) => navigation.navigate("SealedLetter", { letterKey })}
+      />
+    </>
+  );
+
+  return (
+    <ParentPage
+      title={postbox.nickname}
+      subtitle={STATUS_LOOKS[postbox.status].label}
+      trailing={<PostboxAvatar postbox={postbox} />}
+      fixed
+    >
+      {wishes && <WishReading wishes={wishes} above={above} renderLink={renderWishLink} />}
+    </ParentPage>
+  );
+}

@@ -1,0 +1,36 @@
+import scenes from "@/assets/art/scenes.json";
+import { Artwork } from "@/src/components/ui/Artwork";
+import { InkText } from "@/src/components/ui/InkText";
+import { OptionCard } from "@/src/components/ui/OptionCard";
+import { Panel } from "@/src/components/ui/Panel";
+import { momentLabel } from "@/src/domain/dateLabels";
+import type { LetterEntry } from "@/src/store/persistence/storageKeys";
+
+type Props = { letters: LetterEntry[]; onOpen: (letterKey: string) => void };
+
+/** A postbox's sealed letters, grouped by season. */
+export function LetterShelf({ letters, onOpen }: Props) {
+  if (letters.length === 0) {
+    return (
+      <Panel title="Sealed letters">
+        <InkText ink="muted">None yet. Each one is kept here once it is sealed.</InkText>
+      </Panel>
+    );
+  }
+  return [...new Set(letters.map(({ season }) => season))].map((season) => (
+    <Panel key={season} title={`Christmas ${season}`}>
+      {letters
+        .filter((letter) => letter.season === season)
+        .map(({ key, sealedAt }) => (
+          <OptionCard
+            key={key}
+            title="Sealed letter"
+            detail={momentLabel(sealedAt)}
+            tone="berry"
+            picture={<Artwork source={scenes.wax} width={44} />}
+            onPress={() => onOpen(key)}
+          />
+        ))}
+    </Panel>
+  ));
+}

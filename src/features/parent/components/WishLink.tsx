@@ -1,0 +1,32 @@
+import { StyleSheet } from "react-native";
+
+import { space } from "@/constants/theme";
+import { Glyph } from "@/src/components/ui/Glyph";
+import { InkText } from "@/src/components/ui/InkText";
+import { Tappable } from "@/src/components/ui/Tappable";
+import { hostOf } from "@/src/domain/links";
+import { openWishLink } from "@/src/store/linkActions";
+import { attempt } from "@/src/store/toastStore";
+
+/** Shows the parent the host before the tap that opens it. */
+export function renderWishLink(link: string) {
+  const host = hostOf(link);
+  return (
+    <Tappable
+      role="link"
+      aria-label={`Open ${host}`}
+      onPress={() => attempt(() => openWishLink(link))}
+      style={styles.link}
+    >
+      <Glyph name="link-variant" ink="pine" side={22} />
+      <InkText ink="pine" style={styles.host}>
+        {host}
+      </InkText>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { flexDirection: "row", alignItems: "center", gap: space.xs },
+  host: { textDecorationLine: "underline" },
+});

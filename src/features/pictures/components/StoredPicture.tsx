@@ -1,0 +1,62 @@
+import { Image } from "expo-image";
+import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Glyph } from "@/src/components/ui/Glyph";
+import { thumbnailOf } from "@/src/domain/pictureNames";
+import type { Extent } from "@/src/domain/pictureTrim";
+
+import { usePictureAddress } from "../hooks/usePictureAddress";
+
+type Props = {
+  name: string;
+  label: string;
+  /** The whole picture, where otherwise only its thumbnail is loaded. */
+  whole?: boolean;
+  onLoad?: (size: Extent) => void;
+  onMissing?: (name: string) => void;
+};
+
+/** A picture from the app's folder, filling its parent, or the placeholder. */
+export function StoredPicture({ name, label, whole, onLoad, onMissing }: Props) {
+  const file = whole ? name : thumbnailOf(name);
+  const address = usePictureAddress(file);
+  const [unreadableFile, setUnreadableFile] = useState<string>();
+  const isMissing = address === null || unreadableFile === file;
+
+  useEffect(() => {
+    if (isMissing) onMissing?.(name);
+  }, [isMissing, name, onMissing]);
+
+  if (isMissing) {
+    return (
+      <View accessible role="img" aria-label={`${label} (picture missing)`} style={styles.missing}>
+        <Glyph name="image-broken-variant" ink="muted" side={whole ? 72 : 32} />
+      </View>
+    );
+  }
+  if (address === undefined) return null;
+  return (
+    <Image
+      source={address}
+      recyclingKey={file}
+      // The default would keep a copy on disk after the picture is deleted.
+      cachePolicy="memory"
+      contentFit={whole ? "contain" : "cover"}
+      // It may be zoomed into, so it must not be shrunk to the view's size.
+      allowDownscaling={!whole}
+      loading="eager"
+      draggable={false}
+      accessible={label !== ""}
+      accessibilityLabel={label}
+      onLoad={({ source: { width, height } }) => onLoad?.({ width, height })}
+      onError={() => setUnreadableFile(file)}
+      style={styles.picture}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { width: "100%", height: "100%" },
+  missing: { flex: 1, alignSelf: "stretch", alignItems: "center", justifyContent: "center" },
+});

@@ -1,0 +1,37 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { radius } from "@/constants/theme";
+import { Tappable } from "@/src/components/ui/Tappable";
+
+import { WishPicture, type Pictured } from "./WishPicture";
+
+type Props = {
+  wish: Pictured;
+  onView: () => void;
+  /** Offered, while the list is open, when the wish has no picture to show. */
+  onChoose?: () => void;
+};
+
+const SIDE = 92;
+
+export function WishThumbnail({ wish, onView, onChoose }: Props) {
+  const [missing, setMissing] = useState<string>();
+  const canView = wish.picturePath !== null && wish.picturePath !== missing;
+  const onPress = canView ? onView : onChoose;
+  const picture = <WishPicture wish={wish} height={SIDE} onMissing={setMissing} />;
+  if (!onPress) return picture;
+  return (
+    <Tappable
+      aria-label={`${canView ? "See the picture of" : "Pick a picture for"} ${wish.title}`}
+      onPress={onPress}
+      style={styles.thumbnail}
+    >
+      {picture}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { alignSelf: "flex-start", borderRadius: radius.field },
+});

@@ -1,0 +1,52 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import art from "@/assets/art/launch.json";
+import { space } from "@/constants/theme";
+import { PageFrame } from "@/src/components/PageFrame";
+import { ActionButton } from "@/src/components/ui/ActionButton";
+import { Artwork } from "@/src/components/ui/Artwork";
+import { Spotlight } from "@/src/components/ui/Spotlight";
+import { useFamily } from "@/src/store/familyStore";
+
+import { PostboxTile } from "./components/PostboxTile";
+
+export function PostboxPickerScreen() {
+  const navigation = useNavigation();
+  const postboxes = useFamily((family) => family.postboxes);
+  const season = useFamily((family) => family.settings.currentSeason);
+  return (
+    <PageFrame
+      header={{ title: "Whose postbox?", subtitle: `Christmas ${season}`, isHome: true }}
+      footer={
+        <ActionButton
+          label="Parent"
+          icon="shield-account-outline"
+          outlined
+          onPress={() => navigation.navigate("ParentDashboard")}
+        />
+      }
+    >
+      {postboxes.length === 0 ? (
+        <Spotlight
+          picture={<Artwork source={art.postbox} width={120} />}
+          title="Ask a grown-up to make your postbox"
+        />
+      ) : (
+        <View style={styles.grid}>
+          {postboxes.map((postbox) => (
+            <PostboxTile
+              key={postbox.id}
+              postbox={postbox}
+              onPress={() => navigation.navigate("ChildHub", { postboxId: postbox.id })}
+            />
+          ))}
+        </View>
+      )}
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
+});

@@ -1,0 +1,19 @@
+import type { ComponentProps } from "react";
+
+import { PageFrame } from "@/src/components/PageFrame";
+import type { Postbox } from "@/src/domain/records";
+
+import { PostboxAvatar } from "./PostboxAvatar";
+
+type Props = Omit<ComponentProps<typeof PageFrame>, "header"> & { postbox: Postbox; title: string };
+
+/** A page that shows whose postbox it is. */
+export function ChildPage({ postbox, title, ...page }: Props) {
+  const subtitle = `${postbox.nickname}'s postbox`;
+  return (
+    <PageFrame
+      {...page}
+      header={{ title, subtitle, trailing: <PostboxAvatar postbox={postbox} /> }}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from "react-native";
+
+import { space } from "@/constants/theme";
+import { OpenSettingsButton } from "@/src/components/OpenSettingsButton";
+import { InkText } from "@/src/components/ui/InkText";
+import { Notice } from "@/src/components/ui/Notice";
+import { OptionCard } from "@/src/components/ui/OptionCard";
+import { REMINDER_MODES } from "@/src/domain/records";
+import { ParentPage } from "@/src/features/parent/components/ParentPage";
+import { deliveryCaveat } from "@/src/services/reminderService";
+import { useFamily } from "@/src/store/familyStore";
+import { chooseReminders, useReminders } from "@/src/store/reminderActions";
+import { attempt } from "@/src/store/toastStore";
+
+import { REMINDER_LOOKS } from "./reminderLooks";
+
+export function RemindersScreen() {
+  const chosen = useFamily((family) => family.settings.reminderMode);
+  const isDenied = useReminders((reminders) => reminders.isDenied);
+  return (
+    <ParentPage title="Reminders">
+      {isDenied && (
+        <Notice message="Notifications are switched off for this app, so no reminder will arrive.">
+          <OpenSettingsButton />
+        </Notice>
+      )}
+      <InkText ink="muted">A nudge to open the Advent calendar, from 1 to 24 December.</InkText>
+      <View role="radiogroup" aria-label="How often" style={styles.choices}>
+        {REMINDER_MODES.map((mode) => (
+          <OptionCard
+            key={mode}
+            {...REMINDER_LOOKS[mode]}
+            tone={mode === chosen ? "pine" : "primary"}
+            isChosen={mode === chosen}
+            onPress={() => attempt(() => chooseReminders(mode))}
+          />
+        ))}
+      </View>
+      {deliveryCaveat !== null && (
+        <Notice tone="primary" icon="information-outline" message={deliveryCaveat} />
+      )}
+    </ParentPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { gap: space.md },
+});

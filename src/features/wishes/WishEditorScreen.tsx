@@ -1,0 +1,109 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+
+import { radius, space } from "@/constants/theme";
+import { ActionButton } from "@/src/components/ui/ActionButton";
+import { FormField } from "@/src/components/ui/FormField";
+import { Glyph } from "@/src/components/ui/Glyph";
+import { InkText } from "@/src/components/ui/InkText";
+import { Tappable } from "@/src/components/ui/Tappable";
+import { themed } from "@/src/components/ui/themed";
+import type { Postbox, Wish } from "@/src/domain/records";
+import { PicturePanel } from "@/src/features/pictures/components/PicturePanel";
+import { TrimScreen } from "@/src/features/pictures/TrimScreen";
+import { ChildPage } from "@/src/features/postboxes/components/ChildPage";
+import { usePostbox, usePostboxPart } from "@/src/hooks/usePostbox";
+
+import { useWishForm, type WishTarget } from "./hooks/useWishForm";
+
+export function WishEditorScreen({ route: { params } }: StaticScreenProps<WishTarget>) {
+  const postbox = usePostbox(params.postboxId);
+  const wishes = usePostboxPart(params.postboxId, "wishes");
+  return postbox && wishes ? <WishForm postbox={postbox} wishes={wishes} target={params} /> : null;
+}
+
+type FormProps = { postbox: Postbox; wishes: Wish[]; target: WishTarget };
+
+function WishForm({ postbox, wishes, target }: FormProps) {
+  const styles = useStyles();
+  const { fields, problems, work, change, ...form } = useWishForm(target, wishes);
+  const { picturePath, favourite } = fields;
+
+  if (form.isTrimming && picturePath) {
+    return (
+      <TrimScreen
+        name={picturePath}
+        title={fields.title}
+        onDone={(trim) => form.finishTrim(picturePath, trim)}
+      />
+    );
+  }
+  return (
+    <ChildPage
+      postbox={postbox}
+      title={target.wishId ? "Change my wish" : "A new wish"}
+      footer={<ActionButton label="Save" icon="check" disabled={work.isBusy} onPress={form.save} />}
+    >
+      <PicturePanel
+        wish={fields}
+        work={work}
+        startsWithToys={target.startWith === "toys" && picturePath === null}
+        onPhoto={form.pickPhoto}
+        onTrim={form.startTrim}
+      />
+      <FormField
+        label="Title"
+        placeholder="What would you love?"
+        value={fields.title}
+        problem={problems.title}
+        returnKeyType="done"
+        onChangeText={(title) => change({ title })}
+      />
+      <Tappable
+        role="checkbox"
+        aria-label="Favourite"
+        aria-checked={favourite}
+        onPress={() => change({ favourite: !favourite })}
+        style={styles.favourite}
+      >
+        <Glyph
+          name={favourite ? "star" : "star-outline"}
+          ink={favourite ? "gold" : "muted"}
+          side={28}
+        />
+        <InkText look="strong">Favourite</InkText>
+      </Tappable>
+      <FormField
+        label="Note"
+        placeholder="Which colour? Why do you love it?"
+        value={fields.note}
+        problem={problems.note}
+        multiline
+        onChangeText={(note) => change({ note })}
+      />
+      <FormField
+        label="Link"
+        placeholder="A website, for a grown-up to open"
+        value={fields.link}
+        problem={problems.link}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        onChangeText={(link) => change({ link })}
+      />
+    </ChildPage>
+  );
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    favourite: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: space.sm,
+      padding: space.md,
+      borderRadius: radius.field,
+      backgroundColor: palette.card,
+    },
+  }),
+);

@@ -1,0 +1,80 @@
+import { useNavigation } from "@react-navigation/native";
+import { useRef, type ComponentType, type PropsWithChildren } from "react";
+import { StyleSheet, View } from "react-native";
+import { SwipeRow, type IPropsSwipeRow } from "react-native-swipe-list-view";
+
+import { radius, space } from "@/constants/theme";
+import { Glyph } from "@/src/components/ui/Glyph";
+import { themed } from "@/src/components/ui/themed";
+import type { Wish } from "@/src/domain/records";
+import { albumOf } from "@/src/features/pictures/album";
+import { openedContents } from "@/src/store/familyStore";
+import { attempt } from "@/src/store/toastStore";
+import { toggleFavourite } from "@/src/store/wishActions";
+
+import { confirmDeleteWish, showWishMenu } from "../wishMenu";
+import { WishCard } from "./WishCard";
+
+// The library's types leave out `children`.
+const Row = SwipeRow as unknown as ComponentType<PropsWithChildren<Partial<IPropsSwipeRow<Wish>>>>;
+
+const DELETE_DISTANCE = 80;
+
+export function SwipeableWish({ wish, onDragStart }: { wish: Wish; onDragStart: () => void }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isSwiping = useRef(false);
+  const { postboxId, id: wishId } = wish;
+
+  // A swipe made with a mouse ends in a press on whatever it began on.
+  const unlessSwiping = (action: () => unknown) => () => {
+    if (!isSwiping.current) void attempt(action);
+  };
+
+  return (
+    <View style={styles.gap}>
+      <Row
+        disableRightSwipe
+        disableHiddenLayoutCalculation
+        closeOnRowPress={false}
+        useNativeDriver={false}
+        stopRightSwipe={-1.5 * DELETE_DISTANCE}
+        directionalDistanceChangeThreshold={12}
+        swipeGestureBegan={() => (isSwiping.current = true)}
+        onRowClose={() => setTimeout(() => (isSwiping.current = false))}
+        swipeGestureEnded={(_key, { translateX }) => {
+          if (translateX <= -DELETE_DISTANCE) void confirmDeleteWish(wish);
+        }}
+      >
+        <View style={styles.bin}>
+          <Glyph name="trash-can-outline" ink="onFill" side={32} />
+        </View>
+        <WishCard
+          wish={wish}
+          onEdit={unlessSwiping(() => navigation.navigate("WishEditor", { postboxId, wishId }))}
+          onView={unlessSwiping(() =>
+            navigation.navigate("Pictures", albumOf(openedContents(postboxId).wishes, wish)),
+          )}
+          onStar={unlessSwiping(() => toggleFavourite(postboxId, wishId))}
+          onMenu={unlessSwiping(() => showWishMenu(wish))}
+          onDragStart={onDragStart}
+        />
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    gap: { paddingBottom: space.md, userSelect: "none" },
+    bin: {
+      flex: 1,
+      margin: 2,
+      alignItems: "flex-end",
+      justifyContent: "center",
+      paddingRight: space.xl,
+      borderRadius: radius.row,
+      backgroundColor: palette.berry,
+    },
+  }),
+);

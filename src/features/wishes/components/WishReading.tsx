@@ -1,0 +1,90 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { radius, space } from "@/constants/theme";
+import { InkText } from "@/src/components/ui/InkText";
+import { columnStyles } from "@/src/components/ui/ScrollArea";
+import { themed } from "@/src/components/ui/themed";
+import type { FrozenWish } from "@/src/domain/records";
+import { countInWords } from "@/src/domain/text";
+import { albumOf } from "@/src/features/pictures/album";
+import { WishThumbnail } from "@/src/features/pictures/components/WishThumbnail";
+
+import { WishWords } from "./WishWords";
+
+type Props = {
+  wishes: FrozenWish[];
+  /** The rest of the page, which scrolls with the wishes. */
+  above: ReactElement;
+  /** Given on a parent's page only. */
+  renderLink?: (link: string) => ReactNode;
+};
+
+/** A page that ends in a read-only wish list. Only the wishes near the screen are drawn. */
+export function WishReading({ wishes, above, renderLink }: Props) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  // A parent's pictures must lock along with the page they were opened from.
+  const viewer = renderLink ? "ParentPictures" : "Pictures";
+
+  const renderWish = ({ item }: { item: FrozenWish }) => (
+    <View style={styles.side}>
+      <View style={styles.row}>
+        <WishThumbnail
+          wish={item}
+          onView={() => navigation.navigate(viewer, albumOf(wishes, item))}
+        />
+        <View style={styles.words}>
+          <WishWords wish={renderLink ? { ...item, link: null } : item} />
+          {item.link !== null && renderLink?.(item.link)}
+        </View>
+      </View>
+    </View>
+  );
+
+  return (
+    <FlatList
+      data={wishes}
+      renderItem={renderWish}
+      initialNumToRender={6}
+      maxToRenderPerBatch={6}
+      windowSize={5}
+      tabIndex={0}
+      contentContainerStyle={[columnStyles.column, styles.page]}
+      ListHeaderComponent={
+        <View style={styles.above}>
+          {above}
+          <View style={[styles.side, styles.top]}>
+            <InkText look="strong" role="heading">
+              {wishes.length === 0 ? "No wishes" : countInWords(wishes.length, "wish", "wishes")}
+            </InkText>
+          </View>
+        </View>
+      }
+      ListFooterComponent={<View style={[styles.side, styles.bottom]} />}
+    />
+  );
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    page: { padding: space.lg },
+    above: { gap: space.md },
+    side: { paddingHorizontal: space.md, paddingBottom: space.sm, backgroundColor: palette.card },
+    top: {
+      paddingTop: space.md,
+      borderTopLeftRadius: radius.panel,
+      borderTopRightRadius: radius.panel,
+    },
+    bottom: { borderBottomLeftRadius: radius.panel, borderBottomRightRadius: radius.panel },
+    row: {
+      flexDirection: "row",
+      gap: space.md,
+      padding: space.sm,
+      borderRadius: radius.field,
+      backgroundColor: palette.page,
+    },
+    words: { flex: 1, justifyContent: "center", gap: space.xs },
+  }),
+);

@@ -1,0 +1,33 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useState, type ReactNode } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+
+import { ParentUnlockScreen } from "@/src/features/parent/ParentUnlockScreen";
+import { dismissDialog } from "@/src/store/dialogStore";
+import { isParentModeStillOpen, useIsParentMode } from "@/src/store/parentGate";
+
+/** Covers a parent screen while locked. The screen stays mounted, so a form keeps its text. */
+export function ParentGuard({ children }: { children: ReactNode }) {
+  const isOpen = useIsParentMode();
+  const isFocused = useIsFocused();
+  const [hasBeenOpen, setHasBeenOpen] = useState(isOpen);
+  if (isOpen && !hasBeenOpen) setHasBeenOpen(true);
+
+  useEffect(() => {
+    if (!isFocused || isParentModeStillOpen()) return;
+    Keyboard.dismiss();
+    dismissDialog();
+  }, [isOpen, isFocused]);
+
+  return (
+    <>
+      {hasBeenOpen && <View style={isOpen ? styles.shown : styles.hidden}>{children}</View>}
+      {!isOpen && <ParentUnlockScreen promptsAtOnce={!hasBeenOpen} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  shown: { flex: 1 },
+  hidden: { display: "none" },
+});

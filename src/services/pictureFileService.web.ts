@@ -1,0 +1,25 @@
+import { createStore, delMany, get, keys, set } from "idb-keyval";
+
+import type * as Phone from "./pictureFileService";
+
+const files = createStore("santa-pictures", "files");
+const addresses = new Map<string, string>();
+
+export const pictureAddress: typeof Phone.pictureAddress = async (name) => {
+  const file = addresses.has(name) ? undefined : await get<Blob>(name, files);
+  if (file && !addresses.has(name)) addresses.set(name, URL.createObjectURL(file));
+  return addresses.get(name) ?? null;
+};
+
+export const listPictureFiles: typeof Phone.listPictureFiles = () => keys<string>(files);
+
+export const keepPictureFile: typeof Phone.keepPictureFile = async (scratchAddress, name) =>
+  set(name, await (await fetch(scratchAddress)).blob(), files);
+
+export const deletePictureFiles: typeof Phone.deletePictureFiles = async (names) => {
+  await delMany(names, files);
+  for (const name of names) {
+    URL.revokeObjectURL(addresses.get(name) ?? "");
+    addresses.delete(name);
+  }
+};

@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+import { create } from "zustand";
+
+import type glyphs from "@/assets/fonts/glyphs.json";
+
+export type DialogChoice = { label: string; icon?: keyof typeof glyphs; isDestructive?: boolean };
+
+type Question<Choice> = {
+  title: string;
+  message?: string;
+  illustration?: ReactNode;
+  choices: Choice[];
+  dismissLabel: string;
+};
+
+type OpenDialog = Question<DialogChoice> & { answer: (choiceIndex?: number) => void };
+
+export const useDialog = create<{ open: OpenDialog | null }>(() => ({ open: null }));
+
+export const dismissDialog = () => useDialog.getState().open?.answer();
+
+/** Resolves to the choice made, or undefined if the dialog was dismissed. */
+export function showDialog<Choice extends DialogChoice>(question: Question<Choice>) {
+  dismissDialog();
+  return new Promise<Choice | undefined>((resolve) => {
+    const answer = (choiceIndex = -1) => {
+      useDialog.setState({ open: null });
+      resolve(question.choices[choiceIndex]);
+    };
+    useDialog.setState({ open: { ...question, answer } });
+  });
+}
+
+export async function confirmLoss(title: string, message: string, label: string, keep = "Cancel") {
+  const choices = [{ label, isDestructive: true }];
+  return (await showDialog({ title, message, choices, dismissLabel: keep })) !== undefined;
+}

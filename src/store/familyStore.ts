@@ -1,0 +1,80 @@
+import { create } from "zustand";
+
+import { SCHEMA_VERSION } from "@/src/domain/limits";
+import type { InterruptedWish, Postbox, SealedLetter, Settings, Wish } from "@/src/domain/records";
+import { Refusal } from "@/src/domain/refusal";
+
+import type { LetterEntry } from "./persistence/storageKeys";
+
+export type PostboxContents = { wishes: Wish[]; draft: string; openedDoors: number[] };
+
+export type Family = {
+  phase: "opening" | "ready" | "madeByNewerApp" | "unavailable";
+  settings: Settings;
+  postboxes: Postbox[];
+  /** Read when a postbox is first opened, so that launch does not grow with the family. */
+  contents: Record<string, PostboxContents>;
+  /** Every sealed letter, newest first, known from its key alone. */
+  letterIndex: LetterEntry[];
+  /** Read when a parent opens one. `null` is a letter that could not be read. */
+  letters: Record<string, SealedLetter | null>;
+  interruptedWish: InterruptedWish | null;
+};
+
+export const freshSettings = (currentSeason: number): Settings => ({
+  setupComplete: false,
+  reminderMode: "off",
+  currentSeason,
+  schemaVersion: SCHEMA_VERSION,
+});
+
+export const EMPTY_CONTENTS: PostboxContents = { wishes: [], draft: "", openedDoors: [] };
+
+export const useFamily = create<Family>(() => ({
+  phase: "opening",
+  settings: freshSettings(0),
+  postboxes: [],
+  contents: {},
+  letterIndex: [],
+  letters: {},
+  interruptedWish: null,
+}));
+
+export const findPostbox = (family: Family, postboxId: string | undefined) =>
+  family.postboxes.find(({ id }) => id === postboxId);
+
+/** Countdown and Calendar stay open after Unlock List. */
+export function hasSealedThisSeason(family: Family, { id, season, status }: Postbox) {
+  return (
+    status === "sealed" ||
+    family.letterIndex.some((entry) => entry.postboxId === id && entry.season === season)
+  );
+}
+
+export function existingPostbox(postboxId: string) {
+  const postbox = findPostbox(useFamily.getState(), postboxId);
+  if (!postbox) throw new Refusal("That postbox has been deleted.");
+  return postbox;
+}
+
+export function openedContents(postboxId: string) {
+  const contents = useFamily.getState().contents[postboxId];
+  if (!contents) throw new Refusal("That postbox is still opening. Please try again.");
+  return contents;
+}
+
+export const SEALED_MESSAGE = "Sealed — a grown-up can unlock it";
+
+/** The one place that keeps a sealed list and letter from changing. */
+export function editableContents(postboxId: string) {
+  if (existingPostbox(postboxId).status === "sealed") throw new Refusal(SEALED_MESSAGE);
+  return openedContents(postboxId);
+}
+
+export const updateContents = (postboxId: string, change: Partial<PostboxContents>) =>
+  useFamily.setState(({ contents }) => ({
+    contents: { ...contents, [postboxId]: { ...openedContents(postboxId), ...change } },
+  }));
+
+export const postboxesWith = (postboxId: string, change: Partial<Postbox>) =>
+  useFamily.getState().postboxes.map((box) => (box.id === postboxId ? { ...box, ...change } : box));

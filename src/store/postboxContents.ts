@@ -1,0 +1,55 @@
+/** Reads a postbox's wishes, draft and doors when it is first opened. */
+import { create } from "zustand";
+
+import { findPostbox, useFamily, type PostboxContents } from "./familyStore";
+import { decodeDoors, decodeDraft, decodeWishes } from "./persistence/decoding";
+import { doorsKey, draftKey, wishesKey } from "./persistence/storageKeys";
+import * as records from "./persistence/storedRecords";
+import { showToast } from "./toastStore";
+
+export const usePostboxReads = create<Record<string, Promise<void> | null>>(() => ({}));
+
+async function readWishes(postboxId: string) {
+  const key = wishesKey(postboxId);
+  // A postbox is always saved with this key, so its absence is a loss and not an empty list.
+  if (!records.isStored(key)) {
+    records.setAside(key, "null");
+    void records.saveRecords({ [key]: [] });
+    showToast("This wish list had gone missing, so it starts empty.");
+  }
+  const wishes = (await records.loadRecord(key, decodeWishes, "This wish list")) ?? [];
+  return { wishes: wishes.sort((one, other) => one.order - other.order) };
+}
+
+async function readDraft(postboxId: string) {
+  const draft = await records.loadRecord(draftKey(postboxId), decodeDraft, "This letter");
+  return { draft: draft?.body ?? "" };
+}
+
+async function readDoors(postboxId: string) {
+  const doors = await records.loadRecord(doorsKey(postboxId), decodeDoors, "This calendar");
+  return { openedDoors: doors?.openedDoors ?? [] };
+}
+
+async function readContents(postboxId: string) {
+  const known = () => useFamily.getState().contents[postboxId];
+  // Opening it again tries only the parts that could not be read before.
+  const needs = (key: string) => !known() || records.isUnreadable(key);
+  const parts = await Promise.all([
+    needs(wishesKey(postboxId)) && readWishes(postboxId),
+    needs(draftKey(postboxId)) && readDraft(postboxId),
+    needs(doorsKey(postboxId)) && readDoors(postboxId),
+  ]);
+  if (!parts.some(Boolean) || !findPostbox(useFamily.getState(), postboxId)) return;
+  const contents: PostboxContents = Object.assign({}, known(), ...parts);
+  useFamily.setState((family) => ({ contents: { ...family.contents, [postboxId]: contents } }));
+}
+
+export function openPostbox(postboxId: string) {
+  if (!findPostbox(useFamily.getState(), postboxId)) return Promise.resolve();
+  const reading =
+    usePostboxReads.getState()[postboxId] ??
+    readContents(postboxId).finally(() => usePostboxReads.setState({ [postboxId]: null }));
+  usePostboxReads.setState({ [postboxId]: reading });
+  return reading;
+}

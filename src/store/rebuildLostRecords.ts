@@ -1,0 +1,59 @@
+/** Settings and postboxes can be worked out again from the keys that belong to them. */
+import { DEFAULT_AVATAR } from "@/src/domain/avatars";
+import { seasonAt } from "@/src/domain/christmasDates";
+import type { Postbox, Settings } from "@/src/domain/records";
+import { now } from "@/src/services/clockService";
+
+import { freshSettings } from "./familyStore";
+import { decodeLetter } from "./persistence/decoding";
+import * as keys from "./persistence/storageKeys";
+import * as records from "./persistence/storedRecords";
+import { showToast } from "./toastStore";
+
+function saveRebuilt(key: string, record: unknown) {
+  if (!records.isUnreadable(key)) void records.saveRecords({ [key]: record });
+}
+
+function rebuildSettings(postboxes: Postbox[]) {
+  const newestLetter = keys.letterIndexOf(records.storedKeys())[0];
+  const currentSeason =
+    postboxes[0]?.season ?? Math.max(seasonAt(now()), newestLetter?.season ?? 0);
+  const settings = { ...freshSettings(currentSeason), setupComplete: true };
+  saveRebuilt(keys.SETTINGS_KEY, settings);
+  return settings;
+}
+
+async function rebuildPostbox(id: string, season: number, others: Postbox[]): Promise<Postbox> {
+  const newest = keys.letterIndexOf(records.storedKeys()).find((entry) => entry.postboxId === id);
+  const letter = newest && (await records.loadRecord(newest.key, decodeLetter, "A sealed letter"));
+  const isFree = (nickname: string) => others.every((box) => box.nickname !== nickname);
+  const numbered = [...others, null].map((_, index) => `Postbox ${index + 1}`);
+  return {
+    id,
+    nickname: [...(letter ? [letter.nickname] : []), ...numbered].find(isFree) ?? id,
+    avatarKind: "builtin",
+    avatarId: DEFAULT_AVATAR,
+    photoPath: null,
+    createdAt: now().toISOString(),
+    status: newest?.season === season ? "sealed" : "writing",
+    season,
+  };
+}
+
+export async function rebuildLostRecords(found: Settings | null, listed: Postbox[] | null) {
+  const postboxes = [...(listed ?? [])];
+  const settings = found ?? rebuildSettings(postboxes);
+
+  // Without its postbox, a child's letters would be kept but out of reach.
+  const owners = new Set(records.storedKeys().flatMap((key) => keys.ownerOf(key) ?? []));
+  const lost = [...owners].filter((id) => postboxes.every((box) => box.id !== id));
+  for (const id of lost)
+    postboxes.push(await rebuildPostbox(id, settings.currentSeason, postboxes));
+
+  if (lost.length > 0 && !records.isStored(keys.POSTBOXES_KEY)) {
+    records.setAside(keys.POSTBOXES_KEY, "null");
+    showToast("The list of postboxes had gone missing. It was rebuilt from what they hold.");
+  }
+  if (lost.length > 0) saveRebuilt(keys.POSTBOXES_KEY, postboxes);
+  return { settings, postboxes };
+}

@@ -1,0 +1,54 @@
+import { create } from "zustand";
+
+import { reminderDates, sleepsToChristmas } from "@/src/domain/christmasDates";
+import type { ReminderMode } from "@/src/domain/records";
+import { countInWords } from "@/src/domain/text";
+import { now } from "@/src/services/clockService";
+import * as reminders from "@/src/services/reminderService";
+
+import { useFamily } from "./familyStore";
+import { requireParent } from "./parentGate";
+import { SETTINGS_KEY } from "./persistence/storageKeys";
+import { isUnreadable, saveRecords } from "./persistence/storedRecords";
+import { showToast } from "./toastStore";
+
+export const useReminders = create(() => ({ isDenied: false, scheduling: Promise.resolve() }));
+
+// iOS rejects a date that passes while the others are being scheduled.
+const LEAD_MS = 5_000;
+
+const reminderFor = (date: Date) => ({
+  date,
+  title: `${countInWords(sleepsToChristmas(date), "sleep")} until Christmas`,
+  body: `Door ${date.getDate()} of the Advent calendar is ready to open.`,
+});
+
+async function replaceReminders() {
+  // The parent's choice is unknown, so whatever is scheduled stays.
+  if (isUnreadable(SETTINGS_KEY)) return;
+  const { reminderMode, currentSeason } = useFamily.getState().settings;
+  await reminders.cancelReminders();
+  const isDenied = reminderMode !== "off" && !(await reminders.remindersAllowed());
+  useReminders.setState({ isDenied });
+  const dates = reminderDates(reminderMode, currentSeason, new Date(now().getTime() + LEAD_MS));
+  if (!isDenied && dates.length > 0) await reminders.scheduleReminders(dates.map(reminderFor));
+}
+
+/** Runs one at a time, so that a slow earlier run cannot add to a later choice. */
+export function rescheduleReminders() {
+  const scheduling = useReminders
+    .getState()
+    .scheduling.then(replaceReminders)
+    .catch(() => showToast("Reminders could not be updated. The app will try again next time."));
+  useReminders.setState({ scheduling });
+  return scheduling;
+}
+
+export async function chooseReminders(reminderMode: ReminderMode) {
+  requireParent();
+  const settings = { ...useFamily.getState().settings, reminderMode };
+  void saveRecords({ [SETTINGS_KEY]: settings });
+  useFamily.setState({ settings });
+  if (reminderMode !== "off") await reminders.askToRemind();
+  await rescheduleReminders();
+}
