@@ -55,5 +55,5 @@ export const snowyNight = (visitor: string) => `<rect width="360" height="260" f
 <path d="M0 186Q80 146 180 180T360 166V260H0Z" fill="#C5D6EA"/>
 ${emojiAt("evergreen-tree", 8, 118, 60)}${emojiAt("evergreen-tree", 300, 124, 56)}
 <path d="M0 216Q110 186 210 208T360 202V260H0Z" fill="#EEF4FB"/>
-${emojiAt("christmas-tree", 104, 76, 152)}${emojiAt("glowing-star", 162, 50, 36)}
+${emojiAt("christmas-tree", 104, 76, 152)}
 ${emojiAt("wrapped-gift", 204, 196, 42)}${emojiAt("postbox", 252, 168, 70)}${emojiAt(visitor, 36, 158, 84)}`;

@@ -2,21 +2,19 @@ import { StyleSheet, View } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { radius, size } from "@/constants/theme";
+import { radius, size, space } from "@/constants/theme";
 import { hideToast, useToast } from "@/src/store/toastStore";
 
 import { InkText } from "./ui/InkText";
 import { themed } from "./ui/themed";
 
-const BELOW_HEADER = 68;
-
 const readingTime = (message: string) => 3_000 + message.length * 50;
 
-/** Near the top and untouchable, so that it is never under the keyboard or in a tap's way. */
+/** Over the header's title and untouchable, so it is never under the keyboard or in a tap's way. */
 export function ToastHost() {
   const styles = useStyles();
   const { message, serial } = useToast();
-  const position = { top: useSafeAreaInsets().top + BELOW_HEADER };
+  const position = { top: useSafeAreaInsets().top };
   if (message === null) return null;
   return (
     <View style={[styles.host, position]}>
@@ -38,7 +36,13 @@ export function ToastHost() {
 
 const useStyles = themed((palette) =>
   StyleSheet.create({
-    host: { position: "absolute", left: 0, right: 0, alignItems: "center", pointerEvents: "none" },
+    host: {
+      position: "absolute",
+      left: size.touch + space.lg,
+      right: 0,
+      alignItems: "center",
+      pointerEvents: "none",
+    },
     wrapper: { position: "relative", maxWidth: size.dialog, paddingBottom: 0 },
     toast: { borderRadius: radius.field, backgroundColor: palette.text },
   }),

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { StaticScreenProps } from "@react-navigation/native";
+import { enableScreens } from "react-native-screens";
 
 import { AdventScreen } from "@/src/features/advent/AdventScreen";
 import { CountdownScreen } from "@/src/features/countdown/CountdownScreen";
@@ -19,6 +20,9 @@ const TABS = [
 ] as const;
 
 type TabName = (typeof TABS)[number]["name"];
+
+// Already so on phones. In a browser it hides the other tabs, which a keyboard could still reach.
+enableScreens();
 
 const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
 

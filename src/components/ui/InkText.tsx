@@ -19,6 +19,6 @@ export function InkText({ look = "body", ink = "text", centred, style, ...rest }
 const looks = StyleSheet.create(typeScale);
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, maxWidth: "100%" },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: "100%" },
   centred: { textAlign: "center" },
 });

@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { Keyboard, StyleSheet } from "react-native";
 
-import { typeScale } from "@/constants/theme";
+import { typeScale, type Tone } from "@/constants/theme";
 import { ActionButton } from "@/src/components/ui/ActionButton";
-import { ButtonRow, rowStyles } from "@/src/components/ui/ButtonRow";
+import { ButtonRow } from "@/src/components/ui/ButtonRow";
 import { FormField } from "@/src/components/ui/FormField";
 import type { GlyphName } from "@/src/components/ui/Glyph";
+import { TileButton } from "@/src/components/ui/TileButton";
 import { letterLengthProblem } from "@/src/domain/inputRules";
 import { TEXT_LIMITS } from "@/src/domain/limits";
 import type { Postbox } from "@/src/domain/records";
@@ -18,13 +19,19 @@ import { usePostboxPart } from "@/src/hooks/usePostbox";
 import { LetterSheet } from "./components/LetterSheet";
 import { useDraft } from "./hooks/useDraft";
 
-const PROMPTS: { label: string; icon: GlyphName; starter: string }[] = [
+const PROMPTS: { label: string; icon: GlyphName; tone: Tone; starter: string }[] = [
   {
     label: "A happy memory",
     icon: "emoticon-happy-outline",
+    tone: "pine",
     starter: "My happiest memory this year is ",
   },
-  { label: "My Christmas wish", icon: "star-outline", starter: "My Christmas wish is " },
+  {
+    label: "My Christmas wish",
+    icon: "star-outline",
+    tone: "gold",
+    starter: "My Christmas wish is ",
+  },
 ];
 
 const TITLE = "My letter";
@@ -80,15 +87,8 @@ function LetterEditor({ postbox, saved }: { postbox: Postbox; saved: string }) {
       }
     >
       <ButtonRow>
-        {PROMPTS.map(({ label, icon, starter }) => (
-          <ActionButton
-            key={label}
-            label={label}
-            icon={icon}
-            outlined
-            onPress={() => addStarter(starter)}
-            style={rowStyles.grow}
-          />
+        {PROMPTS.map(({ starter, ...chip }) => (
+          <TileButton key={starter} {...chip} onPress={() => addStarter(starter)} />
         ))}
       </ButtonRow>
       <FormField

@@ -59,7 +59,7 @@ export function ReviewScreen({ route }: StaticScreenProps<{ postboxId: string }>
               <Notice
                 tone="primary"
                 icon="shield-account-outline"
-                message="Read it with a grown-up, who will help you seal it."
+                message="Read it with a grown-up, then seal it together."
               />
             ) : (
               <Notice message={problem} />

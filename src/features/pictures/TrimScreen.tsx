@@ -6,7 +6,7 @@ import { space } from "@/constants/theme";
 import { PageFrame } from "@/src/components/PageFrame";
 import { ActionButton } from "@/src/components/ui/ActionButton";
 import { ButtonRow } from "@/src/components/ui/ButtonRow";
-import { RoundButton } from "@/src/components/ui/RoundButton";
+import { TileButton } from "@/src/components/ui/TileButton";
 import type { Extent, Trim } from "@/src/domain/pictureTrim";
 
 import { CropFrame } from "./components/CropFrame";
@@ -87,22 +87,22 @@ export function TrimScreen({ name, title, onDone }: Props) {
       footer={
         <>
           <ButtonRow>
-            <RoundButton
+            <TileButton
               label="Turn"
               icon="rotate-right"
               onPress={() => setQuarterTurns((quarterTurns + 1) % 4)}
             />
-            <RoundButton
-              label={isSquare ? "Whole frame" : "Square frame"}
+            <TileButton
+              label={isSquare ? "Whole" : "Square"}
               icon={isSquare ? "fit-to-screen-outline" : "crop-square"}
               onPress={() => setIsSquare(!isSquare)}
             />
-            <RoundButton
+            <TileButton
               label="Zoom out"
               icon="magnify-minus-outline"
               onPress={() => zoomBy(1 / ZOOM_STEP)}
             />
-            <RoundButton
+            <TileButton
               label="Zoom in"
               icon="magnify-plus-outline"
               onPress={() => zoomBy(ZOOM_STEP)}

@@ -29,7 +29,7 @@ export function PostboxFormScreen({ route: { params } }: Props) {
     >
       <FormField
         label="Nickname"
-        placeholder="What your child likes to be called"
+        placeholder="Your child's nickname"
         value={fields.nickname}
         problem={form.problem}
         autoCapitalize="words"

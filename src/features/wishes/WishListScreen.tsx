@@ -51,10 +51,11 @@ export function WishListScreen({ postbox }: { postbox: Postbox }) {
             style={rowStyles.grow}
           />
           <ButtonRow>
-            {PICTURE_SOURCES.map(({ source, icon, startLabel }) => (
+            {PICTURE_SOURCES.map(({ source, icon, tone, startLabel }) => (
               <RoundButton
                 key={source}
                 label={startLabel}
+                ink={tone}
                 icon={icon}
                 onPress={() => startWish(source)}
               />

@@ -1,17 +1,11 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 
 import toys from "@/assets/art/toys.json";
-import { radius, space, tinted } from "@/constants/theme";
-import { ActionButton } from "@/src/components/ui/ActionButton";
 import { ArtChoices } from "@/src/components/ui/ArtChoices";
-import { ButtonRow, rowStyles } from "@/src/components/ui/ButtonRow";
-import { Glyph } from "@/src/components/ui/Glyph";
-import { InkText } from "@/src/components/ui/InkText";
+import { ButtonRow } from "@/src/components/ui/ButtonRow";
 import { Notice } from "@/src/components/ui/Notice";
 import { Panel } from "@/src/components/ui/Panel";
-import { Tappable } from "@/src/components/ui/Tappable";
-import { themed } from "@/src/components/ui/themed";
+import { TileButton } from "@/src/components/ui/TileButton";
 import { isPictureFile } from "@/src/domain/pictureNames";
 import { PictureProblem } from "@/src/domain/pictureProblems";
 import { TOY_IDS, toyOf, toyPicture, TOYS, type ToyId } from "@/src/domain/toys";
@@ -32,7 +26,6 @@ type Props = {
 
 /** The wish editor's picture, with every way to get, change and remove it. */
 export function PicturePanel({ wish, work, startsWithToys, onPhoto, onTrim }: Props) {
-  const styles = useStyles();
   const { picturePath } = wish;
   const [isToyBoxOpen, setIsToyBoxOpen] = useState(startsWithToys);
   const [missing, setMissing] = useState<string>();
@@ -55,40 +48,31 @@ export function PicturePanel({ wish, work, startsWithToys, onPhoto, onTrim }: Pr
           {isMissing && <Notice message={new PictureProblem("missing").message} />}
           <ButtonRow>
             {isPictureFile(picturePath) && !isMissing && (
-              <ActionButton
+              <TileButton
                 label="Turn and trim"
                 icon="crop-rotate"
-                outlined
                 disabled={work.isBusy}
                 onPress={onTrim}
-                style={rowStyles.grow}
               />
             )}
-            <ActionButton
+            <TileButton
               label="Remove picture"
               icon="trash-can-outline"
-              tone="berry"
-              outlined
               onPress={() => work.replace(null)}
-              style={rowStyles.grow}
             />
           </ButtonRow>
         </>
       )}
       <ButtonRow>
-        {PICTURE_SOURCES.map(({ source, icon, label }) => (
-          <Tappable
+        {PICTURE_SOURCES.map(({ source, icon, label, tone }) => (
+          <TileButton
             key={source}
-            aria-label={label}
+            label={label}
+            icon={icon}
+            tone={tone}
             disabled={work.isBusy}
             onPress={() => openSource(source)}
-            style={styles.source}
-          >
-            <Glyph name={icon} side={32} />
-            <InkText look="tag" centred>
-              {label}
-            </InkText>
-          </Tappable>
+          />
         ))}
       </ButtonRow>
       <PictureWorkStatus work={work} alternative="Or pick a toy below." />
@@ -105,16 +89,3 @@ export function PicturePanel({ wish, work, startsWithToys, onPhoto, onTrim }: Pr
     </Panel>
   );
 }
-
-const useStyles = themed((palette) =>
-  StyleSheet.create({
-    source: {
-      flexGrow: 1,
-      alignItems: "center",
-      gap: space.xs,
-      padding: space.sm,
-      borderRadius: radius.field,
-      backgroundColor: tinted(palette.primary),
-    },
-  }),
-);

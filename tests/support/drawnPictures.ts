@@ -1,0 +1,96 @@
+/** Test pictures, drawn on demand. */
+import { crc32 } from "node:zlib";
+import sharp from "sharp";
+
+import { emoji, placed, svg } from "@/scripts/drawings";
+
+export const QUARTERS = {
+  topLeft: "#ff0000",
+  topRight: "#00ff00",
+  bottomLeft: "#0000ff",
+  bottomRight: "#ffff00",
+};
+
+/** Four flat colours, which show at a glance how a picture was turned or cut. */
+export function quarters(width: number, height: number) {
+  const blocks = Object.values(QUARTERS).map(
+    (colour, index) =>
+      `<rect x="${((index % 2) * width) / 2}" y="${(Math.floor(index / 2) * height) / 2}" width="${width / 2}" height="${height / 2}" fill="${colour}"/>`,
+  );
+  return sharp(Buffer.from(svg(width, height, blocks.join(""))));
+}
+
+/** The colour in the middle of each quarter, rounded to the nearest pure one. */
+export async function quartersOf(file: Buffer) {
+  const { data } = await sharp(file)
+    .removeAlpha()
+    .resize(4, 4, { fit: "fill", kernel: "nearest" })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const colourAt = (pixel: number) =>
+    `#${[...data.subarray(pixel * 3, pixel * 3 + 3)].map((level) => (level > 127 ? "ff" : "00")).join("")}`;
+  return {
+    topLeft: colourAt(0),
+    topRight: colourAt(3),
+    bottomLeft: colourAt(12),
+    bottomRight: colourAt(15),
+  };
+}
+
+/** As a camera stores it: pixels that show `quarters` only once the EXIF orientation is applied. */
+export async function cameraPhoto(width: number, height: number, orientation = 1) {
+  const turn = [0, 0, 180, 180, 270, 270, 90, 90][orientation - 1];
+  const isMirrored = [2, 4, 5, 7].includes(orientation);
+  const mirrored = await quarters(width, height).flop(isMirrored).png().toBuffer();
+  return sharp(mirrored)
+    .rotate(turn)
+    .withExif({
+      IFD0: { Make: "Testcam" },
+      IFD3: {
+        GPSLatitudeRef: "N",
+        GPSLatitude: "66/1 32/1 36/1",
+        GPSLongitudeRef: "E",
+        GPSLongitude: "25/1 50/1 50/1",
+      },
+    })
+    .withMetadata({ orientation })
+    .jpeg()
+    .toBuffer();
+}
+
+export function catalogue() {
+  const toys = ["teddy-bear", "rocket", "castle", "locomotive", "unicorn", "robot"].map(
+    (toy, index) => {
+      const [x, y] = [40 + (index % 3) * 520, 60 + Math.floor(index / 3) * 560];
+      const shapes = emoji(toy).replace(/<\/?svg[^>]*>/g, "");
+      return `<rect x="${x}" y="${y}" width="480" height="520" rx="30" fill="#fff"/>${placed(shapes, x + 48, y + 68, 12)}`;
+    },
+  );
+  return sharp(
+    Buffer.from(
+      svg(1600, 1200, `<rect width="1600" height="1200" fill="#F4B9A7"/>${toys.join("")}`),
+    ),
+  )
+    .jpeg()
+    .toBuffer();
+}
+
+/** A whole PNG whose header claims another size. */
+export async function pngClaiming(width: number, height: number) {
+  const file = await quarters(8, 8).png().toBuffer();
+  file.writeUInt32BE(width, 16);
+  file.writeUInt32BE(height, 20);
+  file.writeUInt32BE(crc32(file.subarray(12, 29)), 29);
+  return file;
+}
+
+/** An AVIF container under HEIC's brand and codec names, which a browser cannot decode. */
+export async function heicLookalike() {
+  const file = await quarters(64, 48).avif().toBuffer();
+  const relabelled = file
+    .toString("latin1")
+    .replaceAll("avif", "heic")
+    .replace("av01", "hvc1")
+    .replace("av1C", "hvcC");
+  return Buffer.from(relabelled, "latin1");
+}
