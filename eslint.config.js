@@ -1,6 +1,6 @@
+const { defineConfig } = require("eslint/config");
 const expo = require("eslint-config-expo/flat");
 const reactNative = require("eslint-plugin-react-native");
-const { defineConfig } = require("eslint/config");
 
 /** Each layer may import only from those after it. */
 const LAYERS = ["navigation", "features", "components", "hooks", "store", "services", "domain"];

@@ -1,11 +1,11 @@
-const fs = require("node:fs/promises");
-const path = require("node:path");
 const {
   AndroidConfig,
   withAndroidManifest,
   withDangerousMod,
   withGradleProperties,
 } = require("expo/config-plugins");
+const fs = require("node:fs/promises");
+const path = require("node:path");
 
 // AsyncStorage's own cap is 6 MB, which a large family passes in its third Christmas.
 const DATABASE_CAP_MB = 256;

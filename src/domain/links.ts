@@ -20,22 +20,31 @@ const OTHER_SCHEME =
 // Chinese and Japanese share texts put no space after an address, only their own punctuation.
 const ADDRESSES = /(?:https?:\/\/|\bwww\.)[^\s<>"“”«»，。！？、「」【】（）]+/gi;
 const BARE_HOST = /^[^\s/:@.]+(?:\.[^\s/:@.]+)*\.[^\s/:@.\d]{2,}(?::\d+)?(?:[/?#]\S*)?$/;
+// One address straight after another. One inside another follows a "/", "=" or "%3D".
+const RUN_ON_ADDRESS = /(?<=[a-z\d])(?<!%..)(?=https?:\/\/)/gi;
+const SENTENCE_MARK = /[.,!?;:'’…]/;
+const LONGEST_ENDING = 9;
 const BRACKET_PAIRS: Record<string, string> = { ")": "(", "]": "[" };
 
 const occurrences = (text: string, character: string) => text.split(character).length - 1;
 
 /** Drops the punctuation that belongs to the sentence around an address. */
 function withoutSentenceEnding(found: string) {
-  let address = found.replace(/[.,!?;:'’…]{1,9}$/, "");
-  const last = address.at(-1) ?? "";
-  const opener = BRACKET_PAIRS[last];
-  if (opener && occurrences(address, last) > occurrences(address, opener)) {
-    address = withoutSentenceEnding(address.slice(0, -1));
+  let address = found;
+  for (let dropped = 0; dropped < LONGEST_ENDING; dropped += 1) {
+    const last = address.at(-1) ?? "";
+    const opener = BRACKET_PAIRS[last];
+    const isUnopened = opener && occurrences(address, last) > occurrences(address, opener);
+    if (!isUnopened && !SENTENCE_MARK.test(last)) break;
+    address = address.slice(0, -1);
   }
   return address;
 }
 
-function addressesIn(text: string) {
+function addressesIn(pasted: string) {
+  const firstHalf = pasted.slice(0, pasted.length / 2);
+  const isPastedTwice = pasted === firstHalf + firstHalf;
+  const text = (isPastedTwice ? firstHalf : pasted).replace(RUN_ON_ADDRESS, " ");
   if (/^https?:\/\/\S+$/i.test(text) || BARE_HOST.test(text)) return [text];
   return [...new Set(text.match(ADDRESSES)?.map(withoutSentenceEnding))];
 }

@@ -10,6 +10,8 @@ const TAIL_BYTES = 64;
 const JPEG_START_OF_SCAN = 0xda;
 const JPEG_END = [0xff, 0xd9];
 const PNG_END = [0x49, 0x45, 0x4e, 0x44, 0xae, 0x42, 0x60, 0x82];
+const GIF_EXTENSION = 0x21;
+const GIF_FRAME = 0x2c;
 const GIF_END = [0x00, 0x3b];
 // Real files have tens of segments or boxes; the bound keeps a broken one quick.
 const MOST_SECTIONS = 2_000;
@@ -63,7 +65,20 @@ async function hasWholeBoxes(file: ByteSource) {
     offset += stated === 1 ? view.getUint32(8) * 2 ** 32 + view.getUint32(12) : stated;
     if (lettersAt(header, 4, 4) === "mdat") return offset <= file.size;
   }
-  return offset === file.size;
+  return false;
+}
+
+const gifColourTableBytes = (flags = 0) => (flags & 0x80 ? 3 << ((flags & 7) + 1) : 0);
+
+/** A GIF's end marker is short enough to turn up by chance, so its blocks are followed to it. */
+async function hasGifEnding(file: ByteSource, head: Uint8Array) {
+  let at = 13 + gifColourTableBytes(head[10]);
+  while (head[at] === GIF_EXTENSION || head[at] === GIF_FRAME) {
+    at += head[at] === GIF_EXTENSION ? 2 : 11 + gifColourTableBytes(head[at + 9]);
+    while (head[at]) at += (head[at] ?? 0) + 1;
+    at += 1;
+  }
+  return at < head.length || (file.size > head.length && contains(await tailOf(file), GIF_END));
 }
 
 /** True for a JPEG, PNG, GIF, WebP, HEIC or AVIF file that stops early. */
@@ -72,8 +87,9 @@ export async function isCutOff(file: ByteSource, head: Uint8Array) {
     return !(await hasMarkerAfter(file, await jpegScanOffset(file, head), JPEG_END));
   }
   if (lettersAt(head, 0, 4) === "\x89PNG") return !(await hasMarkerAfter(file, 0, PNG_END));
-  if (lettersAt(head, 0, 4) === "GIF8") return !contains(await tailOf(file), GIF_END);
+  if (lettersAt(head, 0, 4) === "GIF8") return !(await hasGifEnding(file, head));
   if (lettersAt(head, 8, 4) === "WEBP") return viewOf(head).getUint32(4, true) + 8 > file.size;
-  if (/^ftyp(hei|hev|avi|mif|msf)/.test(lettersAt(head, 4, 7))) return !(await hasWholeBoxes(file));
+  if (/^ftyp(hei|hev|avi|mif1|msf1)/.test(lettersAt(head, 4, 8)))
+    return !(await hasWholeBoxes(file));
   return false;
 }

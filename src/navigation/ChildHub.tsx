@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { StaticScreenProps } from "@react-navigation/native";
+import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
 
 import { AdventScreen } from "@/src/features/advent/AdventScreen";
@@ -22,7 +23,7 @@ const TABS = [
 type TabName = (typeof TABS)[number]["name"];
 
 // Already so on phones. In a browser it hides the other tabs, which a keyboard could still reach.
-enableScreens();
+if (Platform.OS === "web") enableScreens();
 
 const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
 

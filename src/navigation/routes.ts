@@ -24,6 +24,7 @@ export type Routes = {
 
 declare global {
   namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- how the library learns the routes
     interface RootParamList extends Routes {}
   }
 }

@@ -71,7 +71,7 @@ export async function openFamily() {
   await finishCutOffChange();
   const family = { ...useFamily.getState(), ...(await readFamily()) };
   const canResume = findPostbox(family, family.interruptedWish?.postboxId)?.status === "writing";
-  if (family.interruptedWish && !canResume) {
+  if (!canResume && records.isStored(keys.INTERRUPTED_WISH_KEY)) {
     void records.saveRecords({ [keys.INTERRUPTED_WISH_KEY]: null });
   }
   useFamily.setState({

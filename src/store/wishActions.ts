@@ -72,7 +72,6 @@ export const deleteWish = (postboxId: string, wishId: string) =>
 /** Kept only while the picker or camera is open; `null` forgets it. */
 export function rememberInterruptedWish(interruptedWish: InterruptedWish | null) {
   useFamily.setState({ interruptedWish });
-  // An unreadable one from an earlier day must not keep the picker from opening.
-  void saveRecords({ [INTERRUPTED_WISH_KEY]: null });
+
   return saveRecords({ [INTERRUPTED_WISH_KEY]: interruptedWish });
 }

@@ -1,5 +1,6 @@
 import sharp from "sharp";
 
+import { expect, test } from "./fixtures";
 import {
   cameraPhoto,
   heicLookalike,
@@ -9,7 +10,6 @@ import {
   quartersOf,
 } from "../support/drawnPictures";
 import { manyWishes } from "../support/storedFamily";
-import { expect, test } from "./fixtures";
 
 const { topLeft, topRight, bottomLeft, bottomRight } = QUARTERS;
 

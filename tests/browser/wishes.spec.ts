@@ -1,5 +1,5 @@
-import { manyWishes } from "../support/storedFamily";
 import { expect, PIP, test } from "./fixtures";
+import { manyWishes } from "../support/storedFamily";
 
 const storedWishes = async (app) => (await app.records("wishes:"))[0];
 const storedTitles = async (app) => (await storedWishes(app)).map(({ title }) => title);
@@ -123,15 +123,24 @@ test("the 101st wish is refused before anything is typed", async ({ app }) => {
   await expect(app.field("Title")).toHaveCount(0);
 });
 
-test("a long list scrolls by touch, drags once scrolled, and scrolls under a drag", async ({ app, page }) => {
+test("a long list scrolls by touch, drags once scrolled, and scrolls under a drag", async ({
+  app,
+  page,
+}) => {
   const handle = (wish) => app.centreOf(app.control(`Drag Wish ${wish}`, "img"));
   await app.open([{ nickname: "Pip", wishes: manyWishes(30) }]);
   await app.postbox("Pip");
   await app.control("Wish 1").waitFor();
-  for (let swipe = 0; swipe < 4; swipe += 1) await app.slide([{ x: 200, y: 680 }, { x: 200, y: 120 }]);
+  for (let swipe = 0; swipe < 4; swipe += 1)
+    await app.slide([
+      { x: 200, y: 680 },
+      { x: 200, y: 120 },
+    ]);
   await expect(app.control("Drag Wish 21", "img")).toBeInViewport();
   await app.slide([await handle(21), await handle(20)]);
-  await expect.poll(async () => (await storedTitles(app)).slice(18, 22)).toEqual(["Wish 19", "Wish 21", "Wish 20", "Wish 22"]);
+  await expect
+    .poll(async () => (await storedTitles(app)).slice(18, 22))
+    .toEqual(["Wish 19", "Wish 21", "Wish 20", "Wish 22"]);
 
   await page.waitForTimeout(500);
   const from = await handle(20);

@@ -1,8 +1,8 @@
 /** Turns stored text into records, keeping every good one. */
 import type { Schema } from "yup";
 
-import * as schemas from "@/src/domain/recordSchemas";
 import type { SealedLetter } from "@/src/domain/records";
+import * as schemas from "@/src/domain/recordSchemas";
 
 /** `value` is what could be saved; `isWhole` says that this is all there was. */
 export type Decoded<Value> = { value: Value | null; isWhole: boolean };

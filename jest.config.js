@@ -1,0 +1,31 @@
+const UNTRANSPILED = [
+  "(jest-)?react-native",
+  "@react-native",
+  "@react-navigation",
+  "expo",
+  "@expo",
+  "nanoid",
+  "standard-navigation",
+];
+
+const project = (displayName, platform, folders) => ({
+  displayName,
+  preset: `jest-expo/${platform}`,
+  testMatch: [`<rootDir>/tests/jest/{${folders}}/*.spec.{ts,tsx}`],
+  resolver: "react-native-reanimated/jest/resolver",
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/tests/jest/setup.ts"],
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/$1",
+    "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src/index.tsx",
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join("|")})`],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    project("iOS", "ios", "domain,config,store,services,screens"),
+    project("Android", "android", "store,services,screens"),
+  ],
+};

@@ -1,0 +1,18 @@
+/** Run as its own process, because a time zone cannot be changed inside Jest. */
+import { readFileSync } from "node:fs";
+
+import * as dates from "@/src/domain/christmasDates";
+
+const answers = JSON.parse(readFileSync(0, "utf8")).map((instant) => {
+  const now = new Date(instant);
+  const reminders = (mode) => dates.reminderDates(mode, 2000, now).map((date) => date.getTime());
+  return {
+    sleeps: dates.sleepsToChristmas(now),
+    season: dates.seasonAt(now),
+    openDoors: dates.ADVENT_DAYS.filter((door) => dates.canOpenDoor(door, now)).length,
+    midnight: now.getTime() + dates.msUntilMidnight(now),
+    daily: reminders("daily"),
+    weekly: reminders("weekly"),
+  };
+});
+process.stdout.write(JSON.stringify(answers));

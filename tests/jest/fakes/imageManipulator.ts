@@ -1,0 +1,114 @@
+/** Follows sizes and lifetimes, not pixels: the browser tests look at those. */
+import { imageSize } from "image-size";
+
+import { File, writeToCache } from "./fileSystem";
+import { codedError, isAndroid, phone } from "./phone";
+
+export const SaveFormat = { JPEG: "jpeg", PNG: "png", WEBP: "webp" };
+
+/** A WebP file that is all header. */
+export function webpOfSize(width, height) {
+  const file = Buffer.alloc(30);
+  file.write("RIFF\x16\0\0\0WEBPVP8X\x0a", "latin1");
+  file.writeUIntLE(width - 1, 24, 3);
+  file.writeUIntLE(height - 1, 27, 3);
+  return file;
+}
+
+class SharedObject {
+  constructor() {
+    phone.liveImageRefs.add(this);
+  }
+
+  release() {
+    phone.liveImageRefs.delete(this);
+  }
+
+  requireLive() {
+    if (!phone.liveImageRefs.has(this)) throw codedError("ERR_USING_RELEASED_SHARED_OBJECT");
+  }
+}
+
+class ImageRef extends SharedObject {
+  constructor(size) {
+    super();
+    Object.assign(this, size);
+  }
+
+  async saveAsync({ format }) {
+    this.requireLive();
+    // Android ignores what `Bitmap.compress` returns; iOS throws.
+    if (phone.encodesEmptyFiles && !isAndroid) throw codedError("ERR_CORRUPTED_IMAGE_DATA");
+    const bytes = phone.encodesEmptyFiles ? Buffer.alloc(0) : webpOfSize(this.width, this.height);
+    return {
+      uri: writeToCache("ImageManipulator", format, bytes),
+      width: this.width,
+      height: this.height,
+    };
+  }
+}
+
+function decode(source) {
+  if (source instanceof ImageRef) {
+    source.requireLive();
+    return source;
+  }
+  const {
+    width,
+    height,
+    type,
+    orientation = 1,
+  } = imageSize(phone.files.get(new File(source).path));
+  if (phone.undecodableTypes.includes(type)) {
+    // A UIImage with no CGImage behind it measures zero.
+    if (!isAndroid) return { width: 0, height: 0 };
+    throw codedError("ERR_IMAGE_LOADING_FAILED");
+  }
+  return orientation >= 5 ? { width: height, height: width } : { width, height };
+}
+
+class Context extends SharedObject {
+  constructor(source, { maxWidth = Infinity, maxHeight = Infinity } = {}) {
+    super();
+    this.task = Promise.resolve().then(() => {
+      const { width, height } = decode(source);
+      const scale = Math.min(1, maxWidth / width, maxHeight / height);
+      const size = { width: Math.round(width * scale), height: Math.round(height * scale) };
+      phone.largestBitmap = Math.max(phone.largestBitmap, size.width, size.height);
+      return size;
+    });
+  }
+
+  addStep(step) {
+    this.requireLive();
+    this.task = this.task.then(step);
+    return this;
+  }
+
+  rotate(degrees) {
+    // iOS rounds the turned frame down, which can cost a pixel.
+    const lost = isAndroid ? 0 : 1;
+    return this.addStep(({ width, height }) =>
+      degrees % 180 ? { width: height - lost, height: width } : { width, height },
+    );
+  }
+
+  crop({ originX, originY, width, height }) {
+    return this.addStep((size) => {
+      const isInside =
+        originX >= 0 &&
+        originY >= 0 &&
+        originX + width <= size.width &&
+        originY + height <= size.height;
+      if (!isInside || width < 1 || height < 1) throw codedError("ERR_IMAGE_INVALID_CROP");
+      return { width, height };
+    });
+  }
+
+  async renderAsync() {
+    this.requireLive();
+    return new ImageRef(await this.task);
+  }
+}
+
+export const ImageManipulator = { manipulate: (source, options) => new Context(source, options) };

@@ -1,0 +1,172 @@
+/** Runs the real store on the pretend phone. */
+import { useDialog } from "@/src/store/dialogStore";
+import { useFamily } from "@/src/store/familyStore";
+import { tidyAfterLaunch } from "@/src/store/housekeeping";
+import { openFamily } from "@/src/store/launch";
+import { saveDraft, sealLetter } from "@/src/store/letterActions";
+import { lockParentMode, unlockParentMode, useParentGate } from "@/src/store/parentGate";
+import { useStoredKeys } from "@/src/store/persistence/storedRecords";
+import { useWriteQueue } from "@/src/store/persistence/writeQueue";
+import { choosePhoto, usePictureJob } from "@/src/store/pictureActions";
+import { releasePictures, usePictureCleanup } from "@/src/store/pictureCleanup";
+import { createPostbox } from "@/src/store/postboxActions";
+import { openPostbox, usePostboxReads } from "@/src/store/postboxContents";
+import { useReminders } from "@/src/store/reminderActions";
+import { openSealedLetter } from "@/src/store/sealedLetterActions";
+import { completeSetup } from "@/src/store/setupActions";
+import { useToast } from "@/src/store/toastStore";
+import { addWish, editWish } from "@/src/store/wishActions";
+
+import { webpOfSize } from "./fakes/imageManipulator";
+import { failAfter, phone } from "./fakes/phone";
+
+const MEMORY = [
+  useDialog,
+  useFamily,
+  useParentGate,
+  usePictureCleanup,
+  usePictureJob,
+  usePostboxReads,
+  useReminders,
+  useStoredKeys,
+  useToast,
+  useWriteQueue,
+];
+
+/** The fakes never wait for a timer, so two turns of the event loop finish everything. */
+export async function settle() {
+  await new Promise(setImmediate);
+  await new Promise(setImmediate);
+}
+
+export const family = () => useFamily.getState();
+
+export const toasts = [];
+useToast.subscribe(({ message }) => message && toasts.push(message));
+
+/** The process ends, and a new one opens the same disk. */
+export async function launch(fault = null) {
+  await settle();
+  lockParentMode();
+  for (const store of MEMORY) store.setState(store.getInitialState(), true);
+  phone.fault = null;
+  if (fault) failAfter(fault.step, fault.mode);
+  phone.keysThatFailedOnce.clear();
+  toasts.length = 0;
+  await openFamily();
+  await settle();
+}
+
+export async function relaunch(fault = null) {
+  await launch(fault);
+  await tidyAfterLaunch();
+  await settle();
+}
+
+export const postboxFields = (nickname, photoPath = null) => ({
+  nickname,
+  avatarId: "deer",
+  photoPath,
+});
+
+export const wishFields = (title, more = {}) => ({
+  title,
+  note: "",
+  favourite: false,
+  link: "",
+  picturePath: null,
+  ...more,
+});
+
+/** Resolves to the new postboxes' ids, with Parent Mode open. */
+export async function setUpFamily(...nicknames) {
+  await launch();
+  await completeSetup();
+  const ids = nicknames.map((nickname) => createPostbox(postboxFields(nickname)));
+  await settle();
+  return ids;
+}
+
+export function importPhoto(photo = webpOfSize(4000, 3000), source = "library") {
+  phone.photo = photo;
+  return choosePhoto(source);
+}
+
+/** What an editor does: import, save, and let go of the picture. */
+export async function withPhoto(postboxId, save) {
+  const picture = await importPhoto();
+  try {
+    return save(picture);
+  } finally {
+    releasePictures([picture], postboxId);
+  }
+}
+
+export const addPictureWish = (postboxId, title) =>
+  withPhoto(postboxId, (picturePath) => addWish(postboxId, wishFields(title, { picturePath })));
+
+export const replacePicture = (postboxId, { id, title }) =>
+  withPhoto(postboxId, (picturePath) =>
+    editWish(postboxId, id, wishFields(title, { picturePath })),
+  );
+
+/** Seals, and opens Parent Mode again. */
+export async function writeAndSeal(postboxId, body) {
+  saveDraft(postboxId, body);
+  await sealLetter(postboxId);
+  await unlockParentMode();
+  await settle();
+}
+
+export const filesIn = (folder) =>
+  [...phone.files.keys()]
+    .filter((path) => path.startsWith(folder))
+    .map((path) => path.split("/").at(-1))
+    .sort();
+
+export const storedRecords = (prefix) =>
+  [...phone.storage]
+    .filter(([key]) => key.startsWith(`santa:${prefix}`))
+    .map(([, text]) => JSON.parse(text));
+
+/** Everything that the family can reach through the app. */
+export async function everythingVisible() {
+  await unlockParentMode();
+  const postboxes = [];
+  for (const postbox of family().postboxes) {
+    await openPostbox(postbox.id);
+    const entries = family().letterIndex.filter(({ postboxId }) => postboxId === postbox.id);
+    const letters = await Promise.all(entries.map(({ key }) => openSealedLetter(key)));
+    postboxes.push({
+      ...postbox,
+      ...family().contents[postbox.id],
+      letters: letters.filter(Boolean),
+    });
+  }
+  await settle();
+  return { settings: family().settings, postboxes };
+}
+
+export function filesReferredToBy({ postboxes }) {
+  const pictures = postboxes.flatMap(({ photoPath, wishes, letters }) => [
+    photoPath,
+    ...[...wishes, ...letters.flatMap(({ wishSnapshot }) => wishSnapshot)].map(
+      ({ picturePath }) => picturePath,
+    ),
+  ]);
+  return [...new Set(pictures)]
+    .filter((name) => name?.endsWith(".webp"))
+    .flatMap((name) => [name, name.replace(".webp", ".thumb.webp")])
+    .sort();
+}
+
+/** Returns a way to put the disk back as it is now. */
+export function snapshotDisk() {
+  const [storage, files, folders] = [[...phone.storage], [...phone.files], [...phone.folders]];
+  return () =>
+    Object.assign(phone, {
+      storage: new Map(storage),
+      files: new Map(files),
+      folders: new Set(folders),
+    });
+}

@@ -1,0 +1,46 @@
+/** Only the native modules are faked. Each fake follows its library's Swift and Kotlin. */
+import { AppState } from "react-native";
+
+import { phone, resetPhone } from "./fakes/phone";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("./fakes/asyncStorage"),
+);
+jest.mock("expo-file-system", () => jest.requireActual("./fakes/fileSystem"));
+jest.mock("expo-image-manipulator", () => jest.requireActual("./fakes/imageManipulator"));
+jest.mock("expo-image-picker", () => jest.requireActual("./fakes/imagePicker"));
+jest.mock("expo-local-authentication", () => jest.requireActual("./fakes/localAuthentication"));
+jest.mock("expo-mail-composer", () => jest.requireActual("./fakes/mailComposer"));
+jest.mock("expo-notifications", () => jest.requireActual("./fakes/notifications"));
+jest.mock("expo-web-browser", () => jest.requireActual("./fakes/webBrowser"));
+jest.mock("expo-crypto", () => jest.requireActual("./fakes/smallModules").crypto);
+jest.mock("expo-haptics", () => jest.requireActual("./fakes/smallModules").haptics);
+jest.mock("expo-image", () => jest.requireActual("./fakes/smallModules").image);
+jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+
+// Node has these and a phone's engine does not, so any use of one must fail here too.
+delete globalThis.crypto;
+delete Intl.Segmenter;
+
+// The drag and zoom libraries pass Reanimated dependency lists, which it warns about and ignores.
+const { warn } = console;
+console.warn = (...parts) =>
+  String(parts[0]).includes("Dependencies should only") || warn(...parts);
+
+AppState.addEventListener = (_event, listener) => {
+  phone.appStateListeners.add(listener);
+  return { remove: () => phone.appStateListeners.delete(listener) };
+};
+
+beforeEach(() => {
+  jest.useFakeTimers({
+    now: new Date(2027, 10, 20, 12),
+    doNotFake: ["setImmediate", "nextTick", "queueMicrotask"],
+  });
+  resetPhone();
+});

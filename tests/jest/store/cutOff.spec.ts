@@ -1,0 +1,115 @@
+import { deleteAllData, startNextChristmas } from "@/src/store/familyActions";
+import { sealLetter } from "@/src/store/letterActions";
+import { flushWrites, useWriteQueue } from "@/src/store/persistence/writeQueue";
+import { deletePostbox, unlockList } from "@/src/store/postboxActions";
+
+import { failAfter, phone } from "../fakes/phone";
+import {
+  addPictureWish,
+  everythingVisible,
+  family,
+  filesIn,
+  filesReferredToBy,
+  relaunch,
+  replacePicture,
+  settle,
+  snapshotDisk,
+  toasts,
+} from "../family";
+import { settledFamily } from "./settledFamily";
+
+const OPERATIONS = {
+  Seal: ({ juno }) => sealLetter(juno),
+  "Unlock List": async ({ pip }) => unlockList(pip),
+  "picture import": ({ juno }) => addPictureWish(juno, "Ball"),
+  "picture replacement": ({ juno }) => replacePicture(juno, family().contents[juno].wishes[0]),
+  "Delete Postbox": ({ pip }) => deletePostbox(pip, "Pip"),
+  "Start Next Christmas": () => startNextChristmas(2028),
+  "Delete All Data": () => deleteAllData(),
+};
+
+/** What the next launch finds. Ids made by the operation differ from run to run. */
+async function stateAfterRelaunch(knownText) {
+  await relaunch();
+  const visible = await everythingVisible();
+  expect(toasts).toEqual([]);
+  expect(filesIn("documents/")).toEqual(filesReferredToBy(visible));
+  expect(filesIn("cache/")).toEqual([]);
+  const state = JSON.stringify({
+    visible,
+    keys: phone.storage.size,
+    reminders: [...phone.scheduled.values()],
+  });
+  return state.replace(/\b[a-z0-9]{20}\b/g, (id) => (knownText.includes(id) ? id : "new"));
+}
+
+describe.each(Object.entries(OPERATIONS))("%s", (_name, operate) => {
+  let run, before, after, steps, stateNow;
+
+  beforeEach(async () => {
+    const ids = await settledFamily();
+    const restoreDisk = snapshotDisk();
+    stateNow = stateAfterRelaunch.bind(null, JSON.stringify([...phone.storage]));
+    run = async (step, mode) => {
+      restoreDisk();
+      await relaunch();
+      await everythingVisible();
+      const start = phone.operations;
+      failAfter(step, mode);
+      const wasRefused = await operate(ids).then(
+        () => false,
+        () => true,
+      );
+      await settle();
+      return { wasRefused, steps: phone.operations - start };
+    };
+    before = await stateNow();
+    ({ steps } = await run(Infinity));
+    after = await stateNow();
+    expect(after).not.toBe(before);
+  });
+
+  test("cut off at each step in turn, is wholly done or wholly undone", async () => {
+    const outcomes = [];
+    for (let step = 0; step <= steps; step += 1) {
+      await run(step, "cut off");
+      const isReportedSaved = useWriteQueue.getState().waiting.length === 0;
+      const state = await stateNow();
+      expect([before, after]).toContain(state);
+      outcomes.push({ isDone: state === after, isReportedSaved });
+    }
+    expect(outcomes[0].isDone).toBe(false);
+    expect(outcomes.at(-1)).toEqual({ isDone: true, isReportedSaved: true });
+  });
+
+  test.each(["once", "full"])(
+    "failing at each step (%s), is refused or saved on a retry",
+    async (mode) => {
+      for (let step = 0; step < steps; step += 1) {
+        const { wasRefused } = await run(step, mode);
+        const { waiting, isStuck } = useWriteQueue.getState();
+        expect(isStuck).toBe(waiting.length > 0);
+        phone.fault = null;
+        expect(await flushWrites()).toBe(true);
+        expect(await stateNow()).toBe(wasRefused ? before : after);
+      }
+    },
+  );
+});
+
+test("the repair at launch can itself be cut off, or meet a disk that is still full", async () => {
+  const { juno } = await settledFamily();
+  failAfter(1, "cut off");
+  await sealLetter(juno);
+  await settle();
+  const restoreDisk = snapshotDisk();
+  for (let step = 0; step < 3; step += 1) {
+    restoreDisk();
+    await relaunch({ step, mode: "full" });
+    expect(useWriteQueue.getState().isStuck).toBe(true);
+    const sealedJuno = { status: "sealed", letters: [{ body: "Dear Santa" }] };
+    expect((await everythingVisible()).postboxes[1]).toMatchObject(sealedJuno);
+    await relaunch();
+    expect((await everythingVisible()).postboxes[1]).toMatchObject(sealedJuno);
+  }
+});
