@@ -1,27 +1,17 @@
-import { useFonts } from "expo-font";
 import { hide as hideSplash } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
-import { fontFamily } from "@/constants/theme";
 import { TroubleScreen } from "@/src/components/TroubleScreen";
-import { later, useLoadLater } from "@/src/navigation/loadLater";
-import { RootStack } from "@/src/navigation/RootStack";
-import { onLeavingApp } from "@/src/services/appStateService";
+import { loadFonts } from "@/src/components/ui/fonts";
+import { FamilyRoot } from "@/src/navigation/FamilyRoot";
 import { useFamily } from "@/src/store/familyStore";
 import { openFamily } from "@/src/store/launch";
-import { lockParentMode } from "@/src/store/parentGate";
 
-const FONTS = {
-  [fontFamily.regular]: require("@/assets/fonts/Nunito-SemiBold.ttf") as number,
-  [fontFamily.bold]: require("@/assets/fonts/Nunito-ExtraBold.ttf") as number,
-  [fontFamily.icons]: require("@/assets/fonts/Glyphs.ttf") as number,
-};
-
-const DialogHost = later((all) => all.DialogHost);
-const ToastHost = later((all) => all.ToastHost);
+// Started before anything is drawn, so that they load while the family is being read.
+const fontsLoaded = loadFonts();
 
 function Crashed({ resetErrorBoundary }: FallbackProps) {
   return (
@@ -33,28 +23,12 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
   );
 }
 
-function OpenFamily() {
-  useLoadLater();
-  useEffect(() => {
-    const stopWatching = onLeavingApp(lockParentMode);
-    return () => {
-      stopWatching();
-      lockParentMode();
-    };
-  }, []);
-  return (
-    <>
-      <RootStack />
-      <DialogHost />
-      <ToastHost />
-    </>
-  );
-}
-
 export function App() {
   const phase = useFamily((family) => family.phase);
-  const [hasFonts, fontError] = useFonts(FONTS);
-  const canShow = phase !== "opening" && (hasFonts || fontError !== null);
+  const [hasFonts, setHasFonts] = useState(false);
+  const canShow = phase !== "opening" && hasFonts;
+
+  useEffect(() => void fontsLoaded.then(() => setHasFonts(true)), []);
 
   useEffect(() => {
     if (canShow) hideSplash();
@@ -65,7 +39,7 @@ export function App() {
       <StatusBar style="auto" />
       {canShow && (
         <ErrorBoundary FallbackComponent={Crashed}>
-          {phase === "ready" && <OpenFamily />}
+          {phase === "ready" && <FamilyRoot />}
           {phase === "madeByNewerApp" && (
             <TroubleScreen
               title="Please update the app"

@@ -1,6 +1,14 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 
-import type * as later from "./laterScreens";
+import type { ReviewScreen } from "@/src/features/letters/ReviewScreen";
+import type { SealedLetterScreen } from "@/src/features/letters/SealedLetterScreen";
+import type { DeletePostboxScreen } from "@/src/features/parent/DeletePostboxScreen";
+import type { PostboxDetailScreen } from "@/src/features/parent/PostboxDetailScreen";
+import type { PictureViewerScreen } from "@/src/features/pictures/PictureViewerScreen";
+import type { PostboxFormScreen } from "@/src/features/postboxes/PostboxFormScreen";
+import type { WishEditorScreen } from "@/src/features/wishes/WishEditorScreen";
+
+import type { ChildHub } from "./ChildHub";
 
 type ParamsOf<Screen> = Screen extends (props: StaticScreenProps<infer Params>) => unknown
   ? Params
@@ -9,18 +17,20 @@ type ParamsOf<Screen> = Screen extends (props: StaticScreenProps<infer Params>) 
 /** Each screen says what it takes, so features need nothing from this layer. */
 export type Routes = {
   Picker: undefined;
-  ChildHub: ParamsOf<typeof later.ChildHub>;
-  WishEditor: ParamsOf<typeof later.WishEditorScreen>;
-  Pictures: ParamsOf<typeof later.PictureViewerScreen>;
-  Review: ParamsOf<typeof later.ReviewScreen>;
+  ChildHub: ParamsOf<typeof ChildHub>;
+  WishEditor: ParamsOf<typeof WishEditorScreen>;
+  Pictures: ParamsOf<typeof PictureViewerScreen>;
+  Review: ParamsOf<typeof ReviewScreen>;
   ParentDashboard: undefined;
-  PostboxForm: ParamsOf<typeof later.PostboxFormScreen>;
-  PostboxDetail: ParamsOf<typeof later.PostboxDetailScreen>;
-  DeletePostbox: ParamsOf<typeof later.DeletePostboxScreen>;
-  SealedLetter: ParamsOf<typeof later.SealedLetterScreen>;
-  ParentPictures: ParamsOf<typeof later.PictureViewerScreen>;
+  PostboxForm: ParamsOf<typeof PostboxFormScreen>;
+  PostboxDetail: ParamsOf<typeof PostboxDetailScreen>;
+  DeletePostbox: ParamsOf<typeof DeletePostboxScreen>;
+  SealedLetter: ParamsOf<typeof SealedLetterScreen>;
+  ParentPictures: ParamsOf<typeof PictureViewerScreen>;
   Reminders: undefined;
 };
+
+export type Route = { [Name in keyof Routes]: { name: Name; params?: Routes[Name] } }[keyof Routes];
 
 declare global {
   namespace ReactNavigation {

@@ -16,7 +16,7 @@ jest.mock("expo-web-browser", () => jest.requireActual("./fakes/webBrowser"));
 jest.mock("expo-crypto", () => jest.requireActual("./fakes/smallModules").crypto);
 jest.mock("expo-haptics", () => jest.requireActual("./fakes/smallModules").haptics);
 jest.mock("expo-image", () => jest.requireActual("./fakes/smallModules").image);
-jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
+jest.mock("expo-font", () => ({ loadAsync: async () => undefined }));
 jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,

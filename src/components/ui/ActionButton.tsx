@@ -1,10 +1,10 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { TouchableRipple } from "react-native-paper";
 
 import { radius, size, space, type Tone } from "@/constants/theme";
 
 import { Glyph, type GlyphName } from "./Glyph";
 import { InkText } from "./InkText";
-import { Tappable } from "./Tappable";
 import { usePalette } from "./themed";
 
 type Props = {
@@ -18,25 +18,40 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-// Paper's Button cuts its label to one line, which large text does not fit.
-export function ActionButton({ label, icon, tone = "primary", outlined, style, ...rest }: Props) {
+// Built on the base of Paper's Button, which itself cuts a label to one line at large text sizes.
+export function ActionButton(props: Props) {
+  const { label, onPress, icon, tone = "primary", outlined, disabled, style } = props;
   const palette = usePalette();
   const ink = outlined ? tone : "onFill";
+  const pressed = `${palette[ink]}33`;
   const colours = {
     borderColor: palette[tone],
     backgroundColor: outlined ? palette.card : palette[tone],
   };
   return (
-    <Tappable
-      {...rest}
+    <TouchableRipple
+      role="button"
       aria-label={label}
-      style={[styles.button, outlined && styles.outlined, colours, style]}
+      borderless
+      disabled={disabled}
+      rippleColor={pressed}
+      underlayColor={pressed}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        outlined && styles.outlined,
+        colours,
+        disabled && styles.disabled,
+        style,
+      ]}
     >
-      {icon && <Glyph name={icon} ink={ink} />}
-      <InkText look="strong" ink={ink} centred>
-        {label}
-      </InkText>
-    </Tappable>
+      <>
+        {icon && <Glyph name={icon} ink={ink} />}
+        <InkText look="strong" ink={ink} centred>
+          {label}
+        </InkText>
+      </>
+    </TouchableRipple>
   );
 }
 
@@ -54,4 +69,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   outlined: { minHeight: size.touch, borderRadius: radius.field },
+  disabled: { opacity: 0.5 },
 });

@@ -1,10 +1,13 @@
 import type { ReactNode } from "react";
-import { StyleSheet, type AccessibilityProps, type StyleProp, type ViewStyle } from "react-native";
-import { TouchableRipple } from "react-native-paper";
+import {
+  Pressable,
+  StyleSheet,
+  type AccessibilityProps,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 
-import { size, tinted } from "@/constants/theme";
-
-import { usePalette } from "./themed";
+import { size } from "@/constants/theme";
 
 type Props = AccessibilityProps & {
   onPress: () => void;
@@ -13,25 +16,19 @@ type Props = AccessibilityProps & {
   children: ReactNode;
 };
 
-/** The base of every control: a role, a target for a small thumb, and a sign of being pressed. */
-export function Tappable({ onPress, style, children, ...rest }: Props) {
-  const pressed = tinted(usePalette().text);
+/** A card, tile or icon that can be tapped. It fades when pressed: a ripple slows a long list. */
+export function Tappable({ onPress, style, ...rest }: Props) {
   return (
-    <TouchableRipple
+    <Pressable
       role="button"
       {...rest}
-      borderless
-      rippleColor={pressed}
-      underlayColor={pressed}
       onPress={() => onPress()}
-      style={[styles.target, style, rest.disabled && styles.disabled]}
-    >
-      <>{children}</>
-    </TouchableRipple>
+      style={({ pressed }) => [styles.target, style, (pressed || rest.disabled) && styles.faded]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   target: { minHeight: size.touch, minWidth: size.touch },
-  disabled: { opacity: 0.5 },
+  faded: { opacity: 0.55 },
 });

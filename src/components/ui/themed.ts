@@ -2,14 +2,15 @@ import { useColorScheme } from "react-native";
 
 import { palettes, type Palette } from "@/constants/theme";
 
-export const useScheme = () => (useColorScheme() === "dark" ? "dark" : "light");
+const useScheme = () => (useColorScheme() === "dark" ? "dark" : "light");
 
 export const usePalette = () => palettes[useScheme()];
 
-/** Makes a hook for a style sheet that is built once per theme. */
+/** Makes a hook for a style sheet that is built once per theme, when that theme first needs it. */
 export function themed<Styles>(build: (palette: Palette) => Styles) {
-  const sheets = { light: build(palettes.light), dark: build(palettes.dark) };
+  const sheets: { light?: Styles; dark?: Styles } = {};
+  const sheetFor = (scheme: keyof typeof sheets) => (sheets[scheme] ??= build(palettes[scheme]));
   return function useStyles() {
-    return sheets[useScheme()];
+    return sheetFor(useScheme());
   };
 }

@@ -53,24 +53,24 @@ export function ReviewScreen({ route }: StaticScreenProps<{ postboxId: string }>
     >
       <WishReading
         wishes={wishes}
-        above={
-          <>
-            {problem === undefined ? (
-              <Notice
-                tone="primary"
-                icon="shield-account-outline"
-                message="Read it with a grown-up, then seal it together."
-              />
-            ) : (
-              <Notice message={problem} />
-            )}
-            <LetterSheet
-              body={tidyParagraphs(draft)}
-              nickname={postbox.nickname}
-              season={postbox.season}
+        above={[
+          problem === undefined ? (
+            <Notice
+              key="advice"
+              tone="primary"
+              icon="shield-account-outline"
+              message="Read it with a grown-up, then seal it together."
             />
-          </>
-        }
+          ) : (
+            <Notice key="problem" message={problem} />
+          ),
+          <LetterSheet
+            key="letter"
+            body={tidyParagraphs(draft)}
+            nickname={postbox.nickname}
+            season={postbox.season}
+          />,
+        ]}
       />
     </ChildPage>
   );

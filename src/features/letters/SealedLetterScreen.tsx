@@ -2,11 +2,8 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import { useEffect } from "react";
 
 import { ActionButton } from "@/src/components/ui/ActionButton";
-import { InkText } from "@/src/components/ui/InkText";
 import { Notice } from "@/src/components/ui/Notice";
-import { Panel } from "@/src/components/ui/Panel";
 import { momentLabel } from "@/src/domain/dateLabels";
-import type { MailResult } from "@/src/domain/records";
 import { ParentPage } from "@/src/features/parent/components/ParentPage";
 import { renderWishLink } from "@/src/features/parent/components/WishLink";
 import { WishReading } from "@/src/features/wishes/components/WishReading";
@@ -16,15 +13,8 @@ import { useIsParentMode } from "@/src/store/parentGate";
 import { openSealedLetter, sendCopy } from "@/src/store/sealedLetterActions";
 import { attempt } from "@/src/store/toastStore";
 
+import { EmailLog } from "./components/EmailLog";
 import { LetterSheet } from "./components/LetterSheet";
-
-const LOG_LABELS: Record<MailResult, string> = {
-  sent: "Sent",
-  saved: "Saved as a draft",
-  cancelled: "Cancelled",
-  failed: "Failed",
-  opened: "Opened in the mail app",
-};
 
 export function SealedLetterScreen({ route }: StaticScreenProps<{ letterKey: string }>) {
   const { letterKey } = route.params;
@@ -62,20 +52,15 @@ export function SealedLetterScreen({ route }: StaticScreenProps<{ letterKey: str
       <WishReading
         wishes={letter.wishSnapshot}
         renderLink={renderWishLink}
-        above={
-          <>
-            <LetterSheet body={letter.body} nickname={letter.nickname} season={letter.season} />
-            {letter.emailLog.length > 0 && (
-              <Panel title="Email log">
-                {letter.emailLog.map(({ at, result }, index) => (
-                  <InkText key={index} ink={result === "failed" ? "berry" : "muted"}>
-                    {`${LOG_LABELS[result]} · ${momentLabel(at)}`}
-                  </InkText>
-                ))}
-              </Panel>
-            )}
-          </>
-        }
+        above={[
+          <LetterSheet
+            key="letter"
+            body={letter.body}
+            nickname={letter.nickname}
+            season={letter.season}
+          />,
+          ...(letter.emailLog.length > 0 ? [<EmailLog key="log" entries={letter.emailLog} />] : []),
+        ]}
       />
     </ParentPage>
   );

@@ -1,4 +1,5 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
+import { Fragment } from "react";
 
 import { ActionButton } from "@/src/components/ui/ActionButton";
 import { ButtonRow, rowStyles } from "@/src/components/ui/ButtonRow";
@@ -10,7 +11,7 @@ import { useFamily } from "@/src/store/familyStore";
 import { unlockList } from "@/src/store/postboxActions";
 import { attempt, showToast } from "@/src/store/toastStore";
 
-import { LetterShelf } from "./components/LetterShelf";
+import { renderLetterShelf } from "./components/LetterShelf";
 import { ParentPage } from "./components/ParentPage";
 import { renderWishLink } from "./components/WishLink";
 
@@ -27,8 +28,8 @@ export function PostboxDetailScreen({ route }: StaticScreenProps<{ postboxId: st
     showToast(`${postbox.nickname} can change the list and letter again. The sealed copy is kept.`);
   };
 
-  const above = (
-    <>
+  const above = [
+    <Fragment key="actions">
       {postbox.status === "sealed" && (
         <ActionButton
           label="Unlock List"
@@ -53,12 +54,12 @@ export function PostboxDetailScreen({ route }: StaticScreenProps<{ postboxId: st
           style={rowStyles.grow}
         />
       </ButtonRow>
-      <LetterShelf
-        letters={letterIndex.filter((letter) => letter.postboxId === postboxId)}
-        onOpen={(letterKey) => navigation.navigate("SealedLetter", { letterKey })}
-      />
-    </>
-  );
+    </Fragment>,
+    ...renderLetterShelf(
+      letterIndex.filter((letter) => letter.postboxId === postboxId),
+      (letterKey) => navigation.navigate("SealedLetter", { letterKey }),
+    ),
+  ];
 
   return (
     <ParentPage

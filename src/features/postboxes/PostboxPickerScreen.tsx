@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import art from "@/assets/art/launch.json";
@@ -11,20 +10,16 @@ import { useFamily } from "@/src/store/familyStore";
 
 import { PostboxTile } from "./components/PostboxTile";
 
-export function PostboxPickerScreen() {
-  const navigation = useNavigation();
+type Props = { onPostbox: (postboxId: string) => void; onParent: () => void };
+
+export function PostboxPickerScreen({ onPostbox, onParent }: Props) {
   const postboxes = useFamily((family) => family.postboxes);
   const season = useFamily((family) => family.settings.currentSeason);
   return (
     <PageFrame
       header={{ title: "Whose postbox?", subtitle: `Christmas ${season}`, isHome: true }}
       footer={
-        <ActionButton
-          label="Parent"
-          icon="shield-account-outline"
-          outlined
-          onPress={() => navigation.navigate("ParentDashboard")}
-        />
+        <ActionButton label="Parent" icon="shield-account-outline" outlined onPress={onParent} />
       }
     >
       {postboxes.length === 0 ? (
@@ -35,11 +30,7 @@ export function PostboxPickerScreen() {
       ) : (
         <View style={styles.grid}>
           {postboxes.map((postbox) => (
-            <PostboxTile
-              key={postbox.id}
-              postbox={postbox}
-              onPress={() => navigation.navigate("ChildHub", { postboxId: postbox.id })}
-            />
+            <PostboxTile key={postbox.id} postbox={postbox} onPress={() => onPostbox(postbox.id)} />
           ))}
         </View>
       )}

@@ -10,27 +10,37 @@ import type { Postbox } from "@/src/domain/records";
 import { PICTURE_SOURCES, type PictureSource } from "@/src/features/pictures/pictureSources";
 import { ChildPage } from "@/src/features/postboxes/components/ChildPage";
 import { SealedNotice } from "@/src/features/postboxes/components/SealedNotice";
-import { usePostboxPart } from "@/src/hooks/usePostbox";
+import { usePostboxPart, useWishIds } from "@/src/hooks/usePostbox";
 import { attempt } from "@/src/store/toastStore";
 import { requireRoomForWish } from "@/src/store/wishActions";
 
 import { ArrangeableWishes } from "./components/ArrangeableWishes";
 import { WishReading } from "./components/WishReading";
 
+const PAGE = { title: "My wishes", aboveTabs: true };
+
 export function WishListScreen({ postbox }: { postbox: Postbox }) {
+  return postbox.status === "sealed" ? (
+    <SealedList postbox={postbox} />
+  ) : (
+    <OpenList postbox={postbox} />
+  );
+}
+
+function SealedList({ postbox }: { postbox: Postbox }) {
+  const wishes = usePostboxPart(postbox.id, "wishes");
+  return (
+    <ChildPage {...PAGE} postbox={postbox} fixed>
+      {wishes && <WishReading wishes={wishes} above={[<SealedNotice key="notice" />]} />}
+    </ChildPage>
+  );
+}
+
+function OpenList({ postbox }: { postbox: Postbox }) {
   const navigation = useNavigation();
   const postboxId = postbox.id;
-  const wishes = usePostboxPart(postboxId, "wishes");
-  const page = { postbox, title: "My wishes", aboveTabs: true };
-
-  if (!wishes) return <ChildPage {...page} />;
-  if (postbox.status === "sealed") {
-    return (
-      <ChildPage {...page} fixed>
-        <WishReading wishes={wishes} above={<SealedNotice />} />
-      </ChildPage>
-    );
-  }
+  const wishIds = useWishIds(postboxId);
+  if (!wishIds) return <ChildPage {...PAGE} postbox={postbox} fixed />;
 
   const startWish = (startWith?: PictureSource) =>
     attempt(() => {
@@ -40,8 +50,9 @@ export function WishListScreen({ postbox }: { postbox: Postbox }) {
 
   return (
     <ChildPage
-      {...page}
-      fixed={wishes.length > 0}
+      {...PAGE}
+      postbox={postbox}
+      fixed={wishIds.length > 0}
       footer={
         <ButtonRow>
           <ActionButton
@@ -64,8 +75,8 @@ export function WishListScreen({ postbox }: { postbox: Postbox }) {
         </ButtonRow>
       }
     >
-      {wishes.length > 0 ? (
-        <ArrangeableWishes wishes={wishes} />
+      {wishIds.length > 0 ? (
+        <ArrangeableWishes postboxId={postboxId} wishIds={wishIds} />
       ) : (
         <Spotlight
           picture={<Artwork source={scenes.wishes} width={120} />}

@@ -6,16 +6,14 @@ import { Panel } from "@/src/components/ui/Panel";
 import { momentLabel } from "@/src/domain/dateLabels";
 import type { LetterEntry } from "@/src/store/persistence/storageKeys";
 
-type Props = { letters: LetterEntry[]; onOpen: (letterKey: string) => void };
-
-/** A postbox's sealed letters, grouped by season. */
-export function LetterShelf({ letters, onOpen }: Props) {
+/** A postbox's sealed letters, as one panel for each season. */
+export function renderLetterShelf(letters: LetterEntry[], onOpen: (letterKey: string) => void) {
   if (letters.length === 0) {
-    return (
-      <Panel title="Sealed letters">
+    return [
+      <Panel key="none" title="Sealed letters">
         <InkText ink="muted">None yet. Each one is kept here once it is sealed.</InkText>
-      </Panel>
-    );
+      </Panel>,
+    ];
   }
   return [...new Set(letters.map(({ season }) => season))].map((season) => (
     <Panel key={season} title={`Christmas ${season}`}>

@@ -5,42 +5,46 @@ import { GestureHandlerRootView, type FlatList } from "react-native-gesture-hand
 
 import { space } from "@/constants/theme";
 import { columnStyles } from "@/src/components/ui/ScrollArea";
-import type { Wish } from "@/src/domain/records";
 import { attempt } from "@/src/store/toastStore";
 import { moveWish } from "@/src/store/wishActions";
 
 import { SwipeableWish } from "./SwipeableWish";
 
-const keyOf = (wish: Wish) => wish.id;
-
-const renderWish = ({ item, drag }: RenderItemParams<Wish>) => (
-  <SwipeableWish wish={item} onDragStart={drag} />
-);
-
-function keepNewOrder({ data, to }: { data: Wish[]; to: number }) {
-  const wish = data[to];
-  if (wish) void attempt(() => moveWish(wish.postboxId, wish.id, to));
-}
+const keyOf = (wishId: string) => wishId;
 
 /** The only use of the drag library, so that another can take its place. */
-export function ArrangeableWishes({ wishes }: { wishes: Wish[] }) {
-  const list = useRef<FlatList<Wish>>(null);
-  const shownCount = useRef(wishes.length);
+export function ArrangeableWishes({
+  postboxId,
+  wishIds,
+}: {
+  postboxId: string;
+  wishIds: string[];
+}) {
+  const list = useRef<FlatList<string>>(null);
+  const shownCount = useRef(wishIds.length);
 
   // A new wish goes last, where it would otherwise be out of sight.
   useEffect(() => {
-    const isLonger = wishes.length > shownCount.current;
-    shownCount.current = wishes.length;
+    const isLonger = wishIds.length > shownCount.current;
+    shownCount.current = wishIds.length;
     if (!isLonger) return;
     const timer = setTimeout(() => list.current?.scrollToEnd(), 300);
     return () => clearTimeout(timer);
-  }, [wishes.length]);
+  }, [wishIds.length]);
+
+  const renderWish = ({ item, drag }: RenderItemParams<string>) => (
+    <SwipeableWish postboxId={postboxId} wishId={item} onDragStart={drag} />
+  );
+  const keepNewOrder = ({ from, to }: { from: number; to: number }) => {
+    const wishId = wishIds[from];
+    if (wishId && from !== to) void attempt(() => moveWish(postboxId, wishId, to));
+  };
 
   return (
     <GestureHandlerRootView style={styles.fill}>
       <DraggableFlatList
         ref={list}
-        data={wishes}
+        data={wishIds}
         keyExtractor={keyOf}
         renderItem={renderWish}
         onDragEnd={keepNewOrder}
@@ -48,7 +52,7 @@ export function ArrangeableWishes({ wishes }: { wishes: Wish[] }) {
         activationDistance={10}
         initialNumToRender={6}
         maxToRenderPerBatch={3}
-        windowSize={5}
+        windowSize={3}
         containerStyle={styles.fill}
         contentContainerStyle={[columnStyles.column, styles.content]}
       />

@@ -8,6 +8,7 @@ import { Glyph } from "@/src/components/ui/Glyph";
 import { themed } from "@/src/components/ui/themed";
 import type { Wish } from "@/src/domain/records";
 import { albumOf } from "@/src/features/pictures/album";
+import { useWish } from "@/src/hooks/usePostbox";
 import { openedContents } from "@/src/store/familyStore";
 import { attempt } from "@/src/store/toastStore";
 import { toggleFavourite } from "@/src/store/wishActions";
@@ -20,11 +21,14 @@ const Row = SwipeRow as unknown as ComponentType<PropsWithChildren<Partial<IProp
 
 const DELETE_DISTANCE = 80;
 
-export function SwipeableWish({ wish, onDragStart }: { wish: Wish; onDragStart: () => void }) {
+type Props = { postboxId: string; wishId: string; onDragStart: () => void };
+
+export function SwipeableWish({ postboxId, wishId, onDragStart }: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
   const isSwiping = useRef(false);
-  const { postboxId, id: wishId } = wish;
+  const wish = useWish(postboxId, wishId);
+  if (!wish) return null;
 
   // A swipe made with a mouse ends in a press on whatever it began on.
   const unlessSwiping = (action: () => unknown) => () => {

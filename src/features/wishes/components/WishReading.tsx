@@ -15,21 +15,21 @@ import { WishWords } from "./WishWords";
 
 type Props = {
   wishes: FrozenWish[];
-  /** The rest of the page, which scrolls with the wishes. */
-  above: ReactElement;
+  /** The rest of the page, in keyed parts, which scroll with the wishes. */
+  above: ReactElement[];
   /** Given on a parent's page only. */
   renderLink?: (link: string) => ReactNode;
 };
 
-/** A page that ends in a read-only wish list. Only the wishes near the screen are drawn. */
+/** A page that ends in a read-only wish list. Only the parts near the screen are drawn. */
 export function WishReading({ wishes, above, renderLink }: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
   // A parent's pictures must lock along with the page they were opened from.
   const viewer = renderLink ? "ParentPictures" : "Pictures";
 
-  const renderWish = ({ item }: { item: FrozenWish }) => (
-    <View style={styles.side}>
+  const renderWish = (item: FrozenWish, index: number) => (
+    <View key={`wish ${index}`} style={styles.side}>
       <View style={styles.row}>
         <WishThumbnail
           wish={item}
@@ -43,26 +43,30 @@ export function WishReading({ wishes, above, renderLink }: Props) {
     </View>
   );
 
+  const rows = [
+    ...above.map((part) => (
+      <View key={part.key} style={styles.part}>
+        {part}
+      </View>
+    )),
+    <View key="heading" style={[styles.side, styles.top]}>
+      <InkText look="strong" role="heading">
+        {wishes.length === 0 ? "No wishes" : countInWords(wishes.length, "wish", "wishes")}
+      </InkText>
+    </View>,
+    ...wishes.map(renderWish),
+    <View key="end" style={[styles.side, styles.bottom]} />,
+  ];
+
   return (
     <FlatList
-      data={wishes}
-      renderItem={renderWish}
-      initialNumToRender={6}
+      data={rows}
+      renderItem={({ item }) => item}
+      initialNumToRender={7}
       maxToRenderPerBatch={6}
       windowSize={5}
       tabIndex={0}
       contentContainerStyle={[columnStyles.column, styles.page]}
-      ListHeaderComponent={
-        <View style={styles.above}>
-          {above}
-          <View style={[styles.side, styles.top]}>
-            <InkText look="strong" role="heading">
-              {wishes.length === 0 ? "No wishes" : countInWords(wishes.length, "wish", "wishes")}
-            </InkText>
-          </View>
-        </View>
-      }
-      ListFooterComponent={<View style={[styles.side, styles.bottom]} />}
     />
   );
 }
@@ -70,7 +74,7 @@ export function WishReading({ wishes, above, renderLink }: Props) {
 const useStyles = themed((palette) =>
   StyleSheet.create({
     page: { padding: space.lg },
-    above: { gap: space.md },
+    part: { gap: space.md, paddingBottom: space.md },
     side: { paddingHorizontal: space.md, paddingBottom: space.sm, backgroundColor: palette.card },
     top: {
       paddingTop: space.md,
