@@ -12,7 +12,12 @@ export function DialogHost() {
   const styles = useStyles();
   const { scrim } = usePalette();
   const open = useDialog((dialog) => dialog.open);
-  const width = Math.min(size.dialog, useWindowDimensions().width - 2 * space.lg);
+  const window = useWindowDimensions();
+  // Not a percentage: on iOS, Paper would take it of the dialog's own height.
+  const box = {
+    width: Math.min(size.dialog, window.width - 2 * space.lg),
+    maxHeight: window.height * 0.8,
+  };
   if (!open) return null;
   return (
     // The system's modal keeps screen readers and the keyboard inside the dialog.
@@ -21,7 +26,7 @@ export function DialogHost() {
         visible
         theme={{ colors: { backdrop: scrim } }}
         onDismiss={dismissDialog}
-        style={[styles.dialog, { width }]}
+        style={[styles.dialog, box]}
       >
         <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
           {open.illustration}
@@ -55,7 +60,7 @@ const useStyles = themed((palette) =>
   StyleSheet.create({
     dialog: {
       alignSelf: "center",
-      maxHeight: "90%",
+
       marginHorizontal: 0,
       borderRadius: radius.button,
       backgroundColor: palette.card,

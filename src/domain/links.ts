@@ -1,7 +1,7 @@
 import { TEXT_LIMITS } from "./limits";
 import { isBlank, isTooBigToStore, lengthProblem } from "./text";
 
-export type LinkReading = { address: string | null; problem?: string };
+type LinkReading = { address: string | null; problem?: string };
 
 const PROBLEMS = {
   notALink: "That doesn't look like a website address. Try one like www.shop.example/bike.",

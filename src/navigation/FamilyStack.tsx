@@ -25,6 +25,9 @@ import type { Route, Routes } from "./routes";
 
 const Stack = createNativeStackNavigator<Routes>();
 
+// iOS 26 swipes back from anywhere, which would fight the crop frame and the picture viewer.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function Picker() {
   const navigation = useNavigation();
   return (
@@ -48,7 +51,7 @@ export function FamilyStack({ overPicker }: { overPicker: Route[] }) {
         initialState={{ routes: [{ name: "Picker" }, ...overPicker] }}
         documentTitle={{ enabled: false }}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Picker" component={Picker} />
           <Stack.Screen name="ChildHub" component={ChildHub} />
           <Stack.Screen name="WishEditor" component={WishEditorScreen} />

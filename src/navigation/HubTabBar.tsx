@@ -9,7 +9,7 @@ import { Tappable } from "@/src/components/ui/Tappable";
 import { themed } from "@/src/components/ui/themed";
 import { SEAL_FIRST_MESSAGE } from "@/src/store/doorActions";
 
-export type TabLook = { name: string; icon: GlyphName; isLocked: boolean };
+type TabLook = { name: string; icon: GlyphName; isLocked: boolean };
 
 // The library's own bar has a fixed height, and labels too small for a child.
 export function HubTabBar({

@@ -11,7 +11,7 @@ import { Platform } from "react-native";
 
 import { behindOwnSheet } from "./appStateService";
 
-export type Reminder = { date: Date; title: string; body: string };
+type Reminder = { date: Date; title: string; body: string };
 
 const CHANNEL = "december-reminders";
 

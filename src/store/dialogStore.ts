@@ -24,8 +24,11 @@ export function showDialog<Choice extends DialogChoice>(question: Question<Choic
   dismissDialog();
   return new Promise<Choice | undefined>((resolve) => {
     const answer = (choiceIndex = -1) => {
-      useDialog.setState({ open: null });
       resolve(question.choices[choiceIndex]);
+      // A follow-up question takes over the open modal: iOS won't show one while another closes.
+      setTimeout(() =>
+        useDialog.setState(({ open }) => ({ open: open?.answer === answer ? null : open })),
+      );
     };
     useDialog.setState({ open: { ...question, answer } });
   });

@@ -8,7 +8,7 @@ import type { LetterEntry } from "./persistence/storageKeys";
 
 export type PostboxContents = { wishes: Wish[]; draft: string; openedDoors: number[] };
 
-export type Family = {
+type Family = {
   phase: "opening" | "ready" | "madeByNewerApp" | "unavailable";
   settings: Settings;
   postboxes: Postbox[];

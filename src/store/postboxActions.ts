@@ -13,7 +13,7 @@ import { saveRecords, storedKeys } from "./persistence/storedRecords";
 import { picturesOwnedBy, releasePictures } from "./pictureCleanup";
 
 /** A photo, when there is one, is used in place of the avatar. */
-export type PostboxFields = { nickname: string; avatarId: AvatarId; photoPath: string | null };
+type PostboxFields = { nickname: string; avatarId: AvatarId; photoPath: string | null };
 
 export const nicknamesBesides = (postboxId: string | undefined) =>
   useFamily.getState().postboxes.flatMap(({ id, nickname }) => (id === postboxId ? [] : nickname));

@@ -39,7 +39,7 @@ export function FormField({ label, problem, fills, style, ...input }: Props) {
         style={[
           styles.input,
           input.multiline && styles.lines,
-          fills && styles.filling,
+          input.multiline && (fills ? styles.filling : styles.capped),
           hasProblem && styles.wrong,
           style,
         ]}
@@ -69,8 +69,10 @@ const useStyles = themed((palette) =>
       color: palette.text,
       backgroundColor: palette.card,
     },
-    lines: { minHeight: 84, maxHeight: 140, textAlignVertical: "top" },
-    filling: { flexGrow: 1, flexBasis: 0, maxHeight: "100%" },
+    lines: { minHeight: 84, textAlignVertical: "top" },
+    capped: { maxHeight: 140 },
+    // In a scroll view a phone ignores `flexBasis`, and would grow the field to fit its text.
+    filling: { flexGrow: 1, height: 0 },
     wrong: { borderColor: palette.berry },
   }),
 );

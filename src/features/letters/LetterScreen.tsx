@@ -6,6 +6,7 @@ import { ActionButton } from "@/src/components/ui/ActionButton";
 import { ButtonRow } from "@/src/components/ui/ButtonRow";
 import { FormField } from "@/src/components/ui/FormField";
 import type { GlyphName } from "@/src/components/ui/Glyph";
+import { Notice } from "@/src/components/ui/Notice";
 import { TileButton } from "@/src/components/ui/TileButton";
 import { letterLengthProblem } from "@/src/domain/inputRules";
 import { TEXT_LIMITS } from "@/src/domain/limits";
@@ -15,6 +16,8 @@ import { ChildPage } from "@/src/features/postboxes/components/ChildPage";
 import { SealedNotice } from "@/src/features/postboxes/components/SealedNotice";
 import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
 import { usePostboxPart } from "@/src/hooks/usePostbox";
+import { draftKey } from "@/src/store/persistence/storageKeys";
+import { useIsUnreadable } from "@/src/store/persistence/storedRecords";
 
 import { LetterSheet } from "./components/LetterSheet";
 import { useDraft } from "./hooks/useDraft";
@@ -38,6 +41,14 @@ const TITLE = "My letter";
 
 export function LetterScreen({ postbox }: { postbox: Postbox }) {
   const draft = usePostboxPart(postbox.id, "draft");
+  const isUnreadable = useIsUnreadable(draftKey(postbox.id));
+  if (isUnreadable) {
+    return (
+      <ChildPage postbox={postbox} title={TITLE} aboveTabs>
+        <Notice message="Your letter could not be read just now. Go back and open your postbox again." />
+      </ChildPage>
+    );
+  }
   if (draft !== undefined && postbox.status === "writing") {
     return <LetterEditor postbox={postbox} saved={draft} />;
   }

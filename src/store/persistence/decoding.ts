@@ -5,7 +5,7 @@ import type { SealedLetter } from "@/src/domain/records";
 import * as schemas from "@/src/domain/recordSchemas";
 
 /** `value` is what could be saved; `isWhole` says that this is all there was. */
-export type Decoded<Value> = { value: Value | null; isWhole: boolean };
+type Decoded<Value> = { value: Value | null; isWhole: boolean };
 export type Decoder<Value> = (json: unknown) => Decoded<Value>;
 
 export function decodeText<Value>(text: string, decoder: Decoder<Value>) {

@@ -19,6 +19,8 @@ export const storedKeys = () => Object.keys(useStoredKeys.getState());
 export const isStored = (key: string) => key in useStoredKeys.getState();
 export const isUnreadable = (key: string) => useStoredKeys.getState()[key] === "unreadable";
 
+export const useIsUnreadable = (key: string) => useStoredKeys((keys) => keys[key] === "unreadable");
+
 export const resetStoredKeys = (keys: string[]) =>
   useStoredKeys.setState(Object.fromEntries(keys.map((key) => [key, "stored" as const])), true);
 

@@ -111,6 +111,20 @@ test("check 12: Delete All Data returns to Welcome with no records or reminders"
   expect([phone.storage.size, phone.scheduled.size]).toEqual([0, 0]);
 });
 
+test("a letter whose read fails cannot be typed over, and shows once it reads again", async () => {
+  await startWith([PIP]);
+  phone.unreadableKeys.add([...phone.storage.keys()].find((key) => key.includes("draft:")));
+  await press(/^Pip, /);
+  await press("Letter", "tab");
+  expect(screen.getByText(/^Your letter could not be read/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Your letter")).toBeNull();
+  await press("Back");
+  await press(/^Pip, /);
+  phone.unreadableKeys.clear();
+  await press("Letter", "tab");
+  expect(screen.getByLabelText("Your letter")).toHaveDisplayValue("Dear Santa");
+});
+
 test("a refused camera is explained, links to Settings and offers the toys", async () => {
   phone.allowsCamera = false;
   await startWith([PIP]);

@@ -7,7 +7,7 @@ import { deleteAllData, startNextChristmas } from "@/src/store/familyActions";
 import { saveDraft, sealLetter } from "@/src/store/letterActions";
 import { flushWrites } from "@/src/store/persistence/writeQueue";
 import { trimPicture } from "@/src/store/pictureActions";
-import { deleteReleasedPictures, releasePictures } from "@/src/store/pictureCleanup";
+import { deleteReleasedPictures, releasePictures, sweepPictures } from "@/src/store/pictureCleanup";
 import { createPostbox, deletePostbox, editPostbox, unlockList } from "@/src/store/postboxActions";
 import { chooseReminders } from "@/src/store/reminderActions";
 import { sendCopy } from "@/src/store/sealedLetterActions";
@@ -285,13 +285,18 @@ async function runHistory([childCount, startsNearlyFull, steps]) {
     if (mode === "once" || mode === "full") phone.fault = null;
     mayFind = (await flushWrites()) ? [copy(model)] : [...mayFind, copy(model)];
 
-    if (mode === "cut off" || step.relaunches) {
+    const hasRelaunched = mode === "cut off" || step.relaunches;
+    if (hasRelaunched) {
       await relaunch();
       model = (await observed()).state;
       expect(mayFind).toContainEqual(model);
       mayFind = [copy(model)];
     }
-    if (!family().settings.setupComplete) await completeSetup();
+    if (!family().settings.setupComplete) {
+      await completeSetup();
+      // A launch with no records at all sweeps nothing; the one after setup does.
+      if (hasRelaunched) await sweepPictures();
+    }
     if (!phone.fault) await deleteReleasedPictures();
 
     const { state, files } = await observed();

@@ -9,7 +9,7 @@ const AUTOSAVE_MS = 2_000;
 
 /** The letter as typed. It reaches the store every 2 s, and whenever the editor is left. */
 export function useDraft(postboxId: string, saved: string) {
-  const [text, setText] = useState(saved);
+  const [typed, setTyped] = useState<string>();
   const unsaved = useRef<string | null>(null);
 
   const save = useCallback(() => {
@@ -32,7 +32,7 @@ export function useDraft(postboxId: string, saved: string) {
 
   const write = (body: string) => {
     unsaved.current = body;
-    setText(body);
+    setTyped(body);
   };
-  return { text, write, save };
+  return { text: typed ?? saved, write, save };
 }
