@@ -27,7 +27,11 @@ async function createChannel() {
   });
 }
 
-export const remindersAllowed = async () => (await getPermissionsAsync()).granted;
+export async function remindersAllowed() {
+  // On Android, only the status says that a permitted app's notifications are switched off.
+  const { granted, status } = await getPermissionsAsync();
+  return granted && status !== "denied";
+}
 
 export async function askToRemind() {
   await createChannel();

@@ -73,3 +73,13 @@ test("letters are in both platforms' backups; on Android, pictures go only from 
   expect(newer).toContain('<cloud-backup><include domain="database" path="." /></cloud-backup>');
   expect(newer).toMatch(/<device-transfer>.*domain="database".*path="pictures"/);
 });
+
+test("iOS's storage is patched to keep a key whose file could not be read", () => {
+  const source = readFileSync(
+    "node_modules/@react-native-async-storage/async-storage/ios/RNCAsyncStorage.mm",
+    "utf8",
+  );
+  const [readValue] = /^- \(NSString \*\)_getValueForKey:[^]*?^}/m.exec(source);
+  expect(readValue).toContain("RCTReadFile");
+  expect(readValue).not.toContain("removeObjectForKey");
+});

@@ -14,7 +14,7 @@ export default {
   async getItem(key) {
     phone.storageLog.push({ read: key });
     if (phone.unreadableKeys.has(key)) {
-      // iOS forgets a value whose file it failed to read, and calls it absent from then on.
+      // iOS gives no error for a listed key whose file is missing: it reads as absent.
       if (!isAndroid && phone.keysThatFailedOnce.has(key)) return null;
       phone.keysThatFailedOnce.add(key);
       throw new Error("Failed to read storage file.");

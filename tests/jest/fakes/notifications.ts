@@ -5,6 +5,8 @@ export const SchedulableTriggerInputTypes = { DATE: "date", CALENDAR: "calendar"
 
 export async function getPermissionsAsync() {
   const state = phone.notificationPermission;
+  if (state === "switched off")
+    return { status: "denied", granted: isAndroid, canAskAgain: isAndroid };
   // Android 13 says "denied" before it has ever asked.
   const status = isAndroid && state === "undetermined" ? "denied" : state;
   return { status, granted: state === "granted", canAskAgain: state !== "denied" };

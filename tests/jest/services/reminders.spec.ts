@@ -53,3 +53,9 @@ test("a return to the app picks up a permission given in Settings, and retries a
   expect([useReminders.getState().isDenied, scheduled()]).toEqual([false, ["24/12/2027 18h"]]);
   expect(storedRecords("draft:")).toMatchObject([{ body: "Waiting" }]);
 });
+
+test("notifications that are permitted but switched off count as denied", async () => {
+  phone.notificationPermission = "switched off";
+  await chooseReminders("daily");
+  expect([useReminders.getState().isDenied, scheduled()]).toEqual([true, []]);
+});
