@@ -5,6 +5,8 @@ const UNTRANSPILED = [
   "expo",
   "@expo",
   "nanoid",
+  "p-limit",
+  "yocto-queue",
   "standard-navigation",
 ];
 
@@ -12,6 +14,7 @@ const project = (displayName, platform, folders) => ({
   displayName,
   preset: `jest-expo/${platform}`,
   testMatch: [`<rootDir>/tests/jest/{${folders}}/*.spec.{ts,tsx}`],
+  globals: { pretendPlatform: platform },
   resolver: "react-native-reanimated/jest/resolver",
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/tests/jest/setup.ts"],

@@ -10,7 +10,9 @@ const ICONS = `
   image-broken-variant image-outline information-outline link-variant lock-open-variant-outline
   lock-outline magnify-minus-outline magnify-plus-outline pencil-outline pine-tree-variant-outline
   plus refresh rotate-right send-outline shield-account-outline star star-outline teddy-bear
-  trash-can-outline weather-night`
+  trash-can-outline weather-night
+  auto-fix content-cut crop-landscape crop-portrait heart-outline shield-lock-outline undo
+  hand-pointing-up`
   .trim()
   .split(/\s+/);
 

@@ -49,7 +49,12 @@ export function DialogHost() {
               style={styles.button}
             />
           ))}
-          <ActionButton label={open.dismissLabel} onPress={dismissDialog} style={styles.button} />
+          <ActionButton
+            label={open.dismissLabel}
+            icon={open.dismissIcon}
+            onPress={dismissDialog}
+            style={styles.button}
+          />
         </ScrollView>
       </Dialog>
     </Modal>

@@ -43,6 +43,12 @@ const comparable = (nickname: string) =>
 
 export const isSameNickname = (one: string, other: string) => comparable(one) === comparable(other);
 
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/** A nickname or title for use inside a sentence, whose order Hebrew or Arabic would upset. */
+export const inSentence = (name: string) =>
+  RIGHT_TO_LEFT.test(name) ? `\u200e\u2068${name}\u2069` : name;
+
 export function joinNames(names: string[]) {
   const last = names.at(-1) ?? "";
   return names.length > 1 ? `${names.slice(0, -1).join(", ")} and ${last}` : last;

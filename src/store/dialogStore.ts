@@ -11,6 +11,7 @@ type Question<Choice> = {
   illustration?: ReactNode;
   choices: Choice[];
   dismissLabel: string;
+  dismissIcon?: DialogChoice["icon"];
 };
 
 type OpenDialog = Question<DialogChoice> & { answer: (choiceIndex?: number) => void };

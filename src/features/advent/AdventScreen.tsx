@@ -2,10 +2,10 @@ import { StyleSheet, View } from "react-native";
 
 import scenes from "@/assets/art/scenes.json";
 import { space } from "@/constants/theme";
+import { ChildPage } from "@/src/components/ChildPage";
 import { Artwork } from "@/src/components/ui/Artwork";
 import { canOpenDoor, dayOfDecember } from "@/src/domain/christmasDates";
 import type { AdventContent, Postbox } from "@/src/domain/records";
-import { ChildPage } from "@/src/features/postboxes/components/ChildPage";
 import { usePostboxPart } from "@/src/hooks/usePostbox";
 import { showDialog } from "@/src/store/dialogStore";
 import { openDoor } from "@/src/store/doorActions";

@@ -2,13 +2,13 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import scenes from "@/assets/art/scenes.json";
 import { radius, size, space } from "@/constants/theme";
+import { ChildPage } from "@/src/components/ChildPage";
 import { Artwork } from "@/src/components/ui/Artwork";
 import { InkText } from "@/src/components/ui/InkText";
 import { themed } from "@/src/components/ui/themed";
 import { sleepsToChristmas } from "@/src/domain/christmasDates";
 import type { Postbox } from "@/src/domain/records";
 import { countInWords } from "@/src/domain/text";
-import { ChildPage } from "@/src/features/postboxes/components/ChildPage";
 import { useToday } from "@/src/store/todayStore";
 
 const SCENE_SHAPE = 260 / 360;

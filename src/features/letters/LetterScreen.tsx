@@ -2,6 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { Keyboard, StyleSheet } from "react-native";
 
 import { typeScale, type Tone } from "@/constants/theme";
+import { ChildPage } from "@/src/components/ChildPage";
+import { SealedNotice } from "@/src/components/SealedNotice";
 import { ActionButton } from "@/src/components/ui/ActionButton";
 import { ButtonRow } from "@/src/components/ui/ButtonRow";
 import { FormField } from "@/src/components/ui/FormField";
@@ -12,8 +14,6 @@ import { letterLengthProblem } from "@/src/domain/inputRules";
 import { TEXT_LIMITS } from "@/src/domain/limits";
 import type { Postbox } from "@/src/domain/records";
 import { isBlank, isTooBigToStore, tidyParagraphs } from "@/src/domain/text";
-import { ChildPage } from "@/src/features/postboxes/components/ChildPage";
-import { SealedNotice } from "@/src/features/postboxes/components/SealedNotice";
 import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
 import { usePostboxPart } from "@/src/hooks/usePostbox";
 import { draftKey } from "@/src/store/persistence/storageKeys";

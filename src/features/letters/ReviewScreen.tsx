@@ -1,12 +1,12 @@
 import { StackActions, useNavigation, type StaticScreenProps } from "@react-navigation/native";
 
+import { ChildPage } from "@/src/components/ChildPage";
 import { PageFrame } from "@/src/components/PageFrame";
 import { ActionButton } from "@/src/components/ui/ActionButton";
 import { Notice } from "@/src/components/ui/Notice";
+import { WishReading } from "@/src/components/wishes/WishReading";
 import { letterProblem } from "@/src/domain/inputRules";
 import { tidyParagraphs } from "@/src/domain/text";
-import { ChildPage } from "@/src/features/postboxes/components/ChildPage";
-import { WishReading } from "@/src/features/wishes/components/WishReading";
 import { usePostbox, usePostboxPart } from "@/src/hooks/usePostbox";
 import { useSingleAction } from "@/src/hooks/useSingleAction";
 import { sealLetter } from "@/src/store/letterActions";

@@ -1,12 +1,12 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useEffect } from "react";
 
+import { ParentPage } from "@/src/components/ParentPage";
 import { ActionButton } from "@/src/components/ui/ActionButton";
 import { Notice } from "@/src/components/ui/Notice";
+import { renderWishLink } from "@/src/components/wishes/WishLink";
+import { WishReading } from "@/src/components/wishes/WishReading";
 import { momentLabel } from "@/src/domain/dateLabels";
-import { ParentPage } from "@/src/features/parent/components/ParentPage";
-import { renderWishLink } from "@/src/features/parent/components/WishLink";
-import { WishReading } from "@/src/features/wishes/components/WishReading";
 import { useSingleAction } from "@/src/hooks/useSingleAction";
 import { useFamily } from "@/src/store/familyStore";
 import { useIsParentMode } from "@/src/store/parentGate";

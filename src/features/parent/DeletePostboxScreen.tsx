@@ -1,6 +1,7 @@
 import { StackActions, useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import { useState } from "react";
 
+import { ParentPage } from "@/src/components/ParentPage";
 import { ActionButton } from "@/src/components/ui/ActionButton";
 import { FormField } from "@/src/components/ui/FormField";
 import { Notice } from "@/src/components/ui/Notice";
@@ -9,8 +10,6 @@ import { usePostbox } from "@/src/hooks/usePostbox";
 import { useSingleAction } from "@/src/hooks/useSingleAction";
 import { deletePostbox } from "@/src/store/postboxActions";
 import { showToast } from "@/src/store/toastStore";
-
-import { ParentPage } from "./components/ParentPage";
 
 export function DeletePostboxScreen({ route }: StaticScreenProps<{ postboxId: string }>) {
   const { postboxId } = route.params;

@@ -1,5 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { ParentPage } from "@/src/components/ParentPage";
+import { PostboxAvatar } from "@/src/components/PostboxAvatar";
+import { STATUS_LOOKS } from "@/src/components/postboxStatus";
+import { REMINDER_LOOKS } from "@/src/components/reminderLooks";
 import { InkText } from "@/src/components/ui/InkText";
 import { Notice } from "@/src/components/ui/Notice";
 import { OptionCard } from "@/src/components/ui/OptionCard";
@@ -7,16 +11,12 @@ import { RoundButton } from "@/src/components/ui/RoundButton";
 import { seasonAt } from "@/src/domain/christmasDates";
 import { fullFamilyProblem, refuseIf } from "@/src/domain/inputRules";
 import { countInWords } from "@/src/domain/text";
-import { PostboxAvatar } from "@/src/features/postboxes/components/PostboxAvatar";
-import { STATUS_LOOKS } from "@/src/features/postboxes/postboxStatus";
-import { REMINDER_LOOKS } from "@/src/features/reminders/reminderLooks";
 import { useSingleAction } from "@/src/hooks/useSingleAction";
 import { useFamily } from "@/src/store/familyStore";
 import { lockParentMode } from "@/src/store/parentGate";
 import { attempt } from "@/src/store/toastStore";
 import { useToday } from "@/src/store/todayStore";
 
-import { ParentPage } from "./components/ParentPage";
 import { askToDeleteAllData, askToStartChristmas } from "./familyQuestions";
 
 export function ParentDashboardScreen() {

@@ -1,19 +1,19 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import { Fragment } from "react";
 
+import { ParentPage } from "@/src/components/ParentPage";
+import { PostboxAvatar } from "@/src/components/PostboxAvatar";
+import { STATUS_LOOKS } from "@/src/components/postboxStatus";
 import { ActionButton } from "@/src/components/ui/ActionButton";
 import { ButtonRow, rowStyles } from "@/src/components/ui/ButtonRow";
-import { PostboxAvatar } from "@/src/features/postboxes/components/PostboxAvatar";
-import { STATUS_LOOKS } from "@/src/features/postboxes/postboxStatus";
-import { WishReading } from "@/src/features/wishes/components/WishReading";
+import { renderWishLink } from "@/src/components/wishes/WishLink";
+import { WishReading } from "@/src/components/wishes/WishReading";
 import { usePostbox, usePostboxPart } from "@/src/hooks/usePostbox";
 import { useFamily } from "@/src/store/familyStore";
 import { unlockList } from "@/src/store/postboxActions";
 import { attempt, showToast } from "@/src/store/toastStore";
 
 import { renderLetterShelf } from "./components/LetterShelf";
-import { ParentPage } from "./components/ParentPage";
-import { renderWishLink } from "./components/WishLink";
 
 export function PostboxDetailScreen({ route }: StaticScreenProps<{ postboxId: string }>) {
   const { postboxId } = route.params;

@@ -4,12 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { Gallery, type GalleryRefType } from "react-native-zoom-toolkit";
 
 import { PageFrame } from "@/src/components/PageFrame";
+import type { Album } from "@/src/components/pictures/album";
+import { WishPicture } from "@/src/components/pictures/WishPicture";
 import { InkText } from "@/src/components/ui/InkText";
 import { RoundButton } from "@/src/components/ui/RoundButton";
 
-import type { Album } from "./album";
 import { GestureArea } from "./components/GestureArea";
-import { WishPicture } from "./components/WishPicture";
 
 export function PictureViewerScreen({ route }: StaticScreenProps<Album>) {
   const { wishes, start } = route.params;

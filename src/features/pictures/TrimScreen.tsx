@@ -4,6 +4,7 @@ import { CropZoom, fitContainer, type CropZoomRefType } from "react-native-zoom-
 
 import { space } from "@/constants/theme";
 import { PageFrame } from "@/src/components/PageFrame";
+import { StoredPicture } from "@/src/components/pictures/StoredPicture";
 import { ActionButton } from "@/src/components/ui/ActionButton";
 import { ButtonRow } from "@/src/components/ui/ButtonRow";
 import { TileButton } from "@/src/components/ui/TileButton";
@@ -11,7 +12,6 @@ import type { Extent, Trim } from "@/src/domain/pictureTrim";
 
 import { CropFrame } from "./components/CropFrame";
 import { GestureArea } from "./components/GestureArea";
-import { StoredPicture } from "./components/StoredPicture";
 
 type Props = { name: string; title: string; onDone: (trim: Trim | null) => void };
 

@@ -2,16 +2,16 @@ import type { StaticScreenProps } from "@react-navigation/native";
 
 import avatars from "@/assets/art/avatars.json";
 import { PageFrame } from "@/src/components/PageFrame";
+import { PictureWorkStatus } from "@/src/components/pictures/PictureWorkStatus";
+import { PostboxAvatar } from "@/src/components/PostboxAvatar";
 import { ActionButton } from "@/src/components/ui/ActionButton";
 import { ArtChoices } from "@/src/components/ui/ArtChoices";
 import { ButtonRow, rowStyles } from "@/src/components/ui/ButtonRow";
 import { FormField } from "@/src/components/ui/FormField";
 import { Panel } from "@/src/components/ui/Panel";
 import { AVATAR_IDS, AVATARS } from "@/src/domain/avatars";
-import { PictureWorkStatus } from "@/src/features/pictures/components/PictureWorkStatus";
 import { usePostbox } from "@/src/hooks/usePostbox";
 
-import { PostboxAvatar } from "./components/PostboxAvatar";
 import { usePostboxForm } from "./hooks/usePostboxForm";
 
 type Props = StaticScreenProps<{ postboxId?: string; isSetupStep?: boolean }>;

@@ -1,11 +1,10 @@
 import scenes from "@/assets/art/scenes.json";
+import { ChildPage } from "@/src/components/ChildPage";
 import { ActionButton } from "@/src/components/ui/ActionButton";
 import { Artwork } from "@/src/components/ui/Artwork";
 import { Spotlight } from "@/src/components/ui/Spotlight";
 import type { Postbox } from "@/src/domain/records";
 import { SEAL_FIRST_MESSAGE } from "@/src/store/doorActions";
-
-import { ChildPage } from "./components/ChildPage";
 
 type Props = { postbox: Postbox; title: string; onWrite: () => void };
 

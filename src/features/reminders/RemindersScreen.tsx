@@ -2,17 +2,16 @@ import { StyleSheet, View } from "react-native";
 
 import { space } from "@/constants/theme";
 import { OpenSettingsButton } from "@/src/components/OpenSettingsButton";
+import { ParentPage } from "@/src/components/ParentPage";
+import { REMINDER_LOOKS } from "@/src/components/reminderLooks";
 import { InkText } from "@/src/components/ui/InkText";
 import { Notice } from "@/src/components/ui/Notice";
 import { OptionCard } from "@/src/components/ui/OptionCard";
 import { REMINDER_MODES } from "@/src/domain/records";
-import { ParentPage } from "@/src/features/parent/components/ParentPage";
 import { deliveryCaveat } from "@/src/services/reminderService";
 import { useFamily } from "@/src/store/familyStore";
 import { chooseReminders, useReminders } from "@/src/store/reminderActions";
 import { attempt } from "@/src/store/toastStore";
-
-import { REMINDER_LOOKS } from "./reminderLooks";
 
 export function RemindersScreen() {
   const chosen = useFamily((family) => family.settings.reminderMode);

@@ -2,6 +2,7 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
 import { radius, space } from "@/constants/theme";
+import { ChildPage } from "@/src/components/ChildPage";
 import { ActionButton } from "@/src/components/ui/ActionButton";
 import { FormField } from "@/src/components/ui/FormField";
 import { Glyph } from "@/src/components/ui/Glyph";
@@ -9,11 +10,10 @@ import { InkText } from "@/src/components/ui/InkText";
 import { Tappable } from "@/src/components/ui/Tappable";
 import { themed } from "@/src/components/ui/themed";
 import type { Postbox, Wish } from "@/src/domain/records";
-import { PicturePanel } from "@/src/features/pictures/components/PicturePanel";
 import { TrimScreen } from "@/src/features/pictures/TrimScreen";
-import { ChildPage } from "@/src/features/postboxes/components/ChildPage";
 import { usePostbox, usePostboxPart } from "@/src/hooks/usePostbox";
 
+import { PicturePanel } from "./components/PicturePanel";
 import { useWishForm, type WishTarget } from "./hooks/useWishForm";
 
 export function WishEditorScreen({ route: { params } }: StaticScreenProps<WishTarget>) {

@@ -1,7 +1,8 @@
 /** The pretend phone behind every fake: what it holds, how it is set up and what goes wrong. */
-import { Platform } from "react-native";
+import { newPhotoState } from "./photoState";
 
-export const isAndroid = Platform.OS === "android";
+// Set by whoever loads the fakes: Jest, or a run of a release bundle.
+export const isAndroid = globalThis.pretendPlatform === "android";
 
 const newPhone = () => ({
   storage: new Map(),
@@ -27,16 +28,7 @@ const newPhone = () => ({
   unlockAnswers: [],
   prompts: 0,
 
-  /** The bytes that the picker returns, an Error to throw, a promise of either, or null. */
-  photo: null,
-  pendingPhoto: null,
-  cameraPermission: "undetermined",
-  allowsCamera: true,
-  undecodableTypes: [],
-  encodesEmptyFiles: false,
-  liveImageRefs: new Set(),
-  largestBitmap: 0,
-  imageCacheClears: 0,
+  ...newPhotoState(),
 
   hasMail: true,
   mailAnswer: "sent",

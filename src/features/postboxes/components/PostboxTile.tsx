@@ -1,14 +1,13 @@
 import { StyleSheet, View } from "react-native";
 
 import { radius, space, tinted } from "@/constants/theme";
+import { PostboxAvatar } from "@/src/components/PostboxAvatar";
+import { STATUS_LOOKS } from "@/src/components/postboxStatus";
 import { InkText } from "@/src/components/ui/InkText";
 import { StripCard } from "@/src/components/ui/StripCard";
 import { Tappable } from "@/src/components/ui/Tappable";
 import { usePalette } from "@/src/components/ui/themed";
 import type { Postbox } from "@/src/domain/records";
-
-import { STATUS_LOOKS } from "../postboxStatus";
-import { PostboxAvatar } from "./PostboxAvatar";
 
 export function PostboxTile({ postbox, onPress }: { postbox: Postbox; onPress: () => void }) {
   const { label, tone } = STATUS_LOOKS[postbox.status];

@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { SwipeRow, type IPropsSwipeRow } from "react-native-swipe-list-view";
 
 import { radius, space } from "@/constants/theme";
+import { albumOf } from "@/src/components/pictures/album";
 import { Glyph } from "@/src/components/ui/Glyph";
 import { themed } from "@/src/components/ui/themed";
 import type { Wish } from "@/src/domain/records";
-import { albumOf } from "@/src/features/pictures/album";
 import { useWish } from "@/src/hooks/usePostbox";
 import { openedContents } from "@/src/store/familyStore";
 import { attempt } from "@/src/store/toastStore";

@@ -1,14 +1,13 @@
 import { StyleSheet, View } from "react-native";
 
 import { size, space } from "@/constants/theme";
+import { WishThumbnail } from "@/src/components/pictures/WishThumbnail";
 import { Glyph } from "@/src/components/ui/Glyph";
 import { RoundButton } from "@/src/components/ui/RoundButton";
 import { StripCard } from "@/src/components/ui/StripCard";
 import { Tappable } from "@/src/components/ui/Tappable";
+import { LinkMark, WishWords } from "@/src/components/wishes/WishWords";
 import type { Wish } from "@/src/domain/records";
-import { WishThumbnail } from "@/src/features/pictures/components/WishThumbnail";
-
-import { LinkMark, WishWords } from "./WishWords";
 
 type Props = {
   wish: Wish;

@@ -4,14 +4,15 @@ import { wishProblems } from "@/src/domain/inputRules";
 import type { Trim } from "@/src/domain/pictureTrim";
 import type { Wish, WishFields } from "@/src/domain/records";
 import { withPicture } from "@/src/domain/wishTitles";
-import { usePictureWork } from "@/src/features/pictures/hooks/usePictureWork";
-import type { PictureSource } from "@/src/features/pictures/pictureSources";
 import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
+import { usePictureWork } from "@/src/hooks/usePictureWork";
 import type { PhotoSource } from "@/src/services/pickerService";
 import { useFamily } from "@/src/store/familyStore";
 import { choosePhoto, resumeInterruptedPhoto, trimPicture } from "@/src/store/pictureActions";
 import { holdPicture } from "@/src/store/pictureCleanup";
 import { addWish, editWish, rememberInterruptedWish } from "@/src/store/wishActions";
+
+import type { PictureSource } from "../pictureSources";
 
 export type WishTarget = {
   postboxId: string;

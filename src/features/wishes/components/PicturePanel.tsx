@@ -1,6 +1,8 @@
 import { useState } from "react";
 
 import toys from "@/assets/art/toys.json";
+import { PictureWorkStatus } from "@/src/components/pictures/PictureWorkStatus";
+import { WishPicture, type Pictured } from "@/src/components/pictures/WishPicture";
 import { ArtChoices } from "@/src/components/ui/ArtChoices";
 import { ButtonRow } from "@/src/components/ui/ButtonRow";
 import { Notice } from "@/src/components/ui/Notice";
@@ -9,12 +11,10 @@ import { TileButton } from "@/src/components/ui/TileButton";
 import { isPictureFile } from "@/src/domain/pictureNames";
 import { PictureProblem } from "@/src/domain/pictureProblems";
 import { TOY_IDS, toyOf, toyPicture, TOYS, type ToyId } from "@/src/domain/toys";
+import type { PictureWork } from "@/src/hooks/usePictureWork";
 import type { PhotoSource } from "@/src/services/pickerService";
 
-import type { PictureWork } from "../hooks/usePictureWork";
 import { PICTURE_SOURCES, type PictureSource } from "../pictureSources";
-import { PictureWorkStatus } from "./PictureWorkStatus";
-import { WishPicture, type Pictured } from "./WishPicture";
 
 type Props = {
   wish: Pictured;

@@ -1,4 +1,4 @@
-import type { Pictured } from "./components/WishPicture";
+import type { Pictured } from "./WishPicture";
 
 export type Album = { wishes: Pictured[]; start: number };
 

@@ -2,9 +2,9 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { radius } from "@/constants/theme";
-import { Tappable } from "@/src/components/ui/Tappable";
 
 import { WishPicture, type Pictured } from "./WishPicture";
+import { Tappable } from "../ui/Tappable";
 
 type Props = {
   wish: Pictured;

@@ -1,12 +1,13 @@
 import { StyleSheet } from "react-native";
 
 import { space } from "@/constants/theme";
-import { Glyph } from "@/src/components/ui/Glyph";
-import { InkText } from "@/src/components/ui/InkText";
-import { Tappable } from "@/src/components/ui/Tappable";
 import { hostOf } from "@/src/domain/links";
 import { openWishLink } from "@/src/store/linkActions";
 import { attempt } from "@/src/store/toastStore";
+
+import { Glyph } from "../ui/Glyph";
+import { InkText } from "../ui/InkText";
+import { Tappable } from "../ui/Tappable";
 
 /** Shows the parent the host before the tap that opens it. */
 export function renderWishLink(link: string) {

@@ -2,11 +2,12 @@ import { StyleSheet, View } from "react-native";
 
 import avatars from "@/assets/art/avatars.json";
 import { radius, tinted } from "@/constants/theme";
-import { Artwork } from "@/src/components/ui/Artwork";
-import { themed } from "@/src/components/ui/themed";
 import { DEFAULT_AVATAR } from "@/src/domain/avatars";
 import type { Postbox } from "@/src/domain/records";
-import { StoredPicture } from "@/src/features/pictures/components/StoredPicture";
+
+import { StoredPicture } from "./pictures/StoredPicture";
+import { Artwork } from "./ui/Artwork";
+import { themed } from "./ui/themed";
 
 type Props = { postbox: Pick<Postbox, "avatarId" | "photoPath">; side?: number };
 

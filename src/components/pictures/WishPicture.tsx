@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 
 import toys from "@/assets/art/toys.json";
 import { radius, tinted } from "@/constants/theme";
-import { Artwork } from "@/src/components/ui/Artwork";
-import { Glyph } from "@/src/components/ui/Glyph";
-import { themed } from "@/src/components/ui/themed";
 import type { FrozenWish } from "@/src/domain/records";
 import { toyOf } from "@/src/domain/toys";
 
 import { StoredPicture } from "./StoredPicture";
+import { Artwork } from "../ui/Artwork";
+import { Glyph } from "../ui/Glyph";
+import { themed } from "../ui/themed";
 
 export type Pictured = Pick<FrozenWish, "title" | "picturePath">;
 

@@ -2,11 +2,11 @@ import { Image } from "expo-image";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Glyph } from "@/src/components/ui/Glyph";
 import { thumbnailOf } from "@/src/domain/pictureNames";
 import type { Extent } from "@/src/domain/pictureTrim";
+import { usePictureAddress } from "@/src/hooks/usePictureAddress";
 
-import { usePictureAddress } from "../hooks/usePictureAddress";
+import { Glyph } from "../ui/Glyph";
 
 type Props = {
   name: string;

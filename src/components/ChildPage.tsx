@@ -1,8 +1,8 @@
 import type { ComponentProps } from "react";
 
-import { PageFrame } from "@/src/components/PageFrame";
 import type { Postbox } from "@/src/domain/records";
 
+import { PageFrame } from "./PageFrame";
 import { PostboxAvatar } from "./PostboxAvatar";
 
 type Props = Omit<ComponentProps<typeof PageFrame>, "header"> & { postbox: Postbox; title: string };

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from "react-native";
 
 import { space } from "@/constants/theme";
-import { Glyph, type GlyphName } from "@/src/components/ui/Glyph";
-import { InkText } from "@/src/components/ui/InkText";
 import type { FrozenWish } from "@/src/domain/records";
+
+import { Glyph, type GlyphName } from "../ui/Glyph";
+import { InkText } from "../ui/InkText";
 
 type Props = {
   wish: FrozenWish;

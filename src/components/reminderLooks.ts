@@ -1,5 +1,6 @@
-import type { GlyphName } from "@/src/components/ui/Glyph";
 import type { ReminderMode } from "@/src/domain/records";
+
+import type { GlyphName } from "./ui/Glyph";
 
 type Look = { title: string; detail: string; icon: GlyphName };
 

@@ -3,15 +3,15 @@ import type { ReactElement, ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { radius, space } from "@/constants/theme";
-import { InkText } from "@/src/components/ui/InkText";
-import { columnStyles } from "@/src/components/ui/ScrollArea";
-import { themed } from "@/src/components/ui/themed";
 import type { FrozenWish } from "@/src/domain/records";
 import { countInWords } from "@/src/domain/text";
-import { albumOf } from "@/src/features/pictures/album";
-import { WishThumbnail } from "@/src/features/pictures/components/WishThumbnail";
 
 import { WishWords } from "./WishWords";
+import { albumOf } from "../pictures/album";
+import { WishThumbnail } from "../pictures/WishThumbnail";
+import { InkText } from "../ui/InkText";
+import { columnStyles } from "../ui/ScrollArea";
+import { themed } from "../ui/themed";
 
 type Props = {
   wishes: FrozenWish[];

@@ -1,13 +1,13 @@
 import { ActivityIndicator } from "react-native";
 
-import { OpenSettingsButton } from "@/src/components/OpenSettingsButton";
-import { ActionButton } from "@/src/components/ui/ActionButton";
-import { ButtonRow } from "@/src/components/ui/ButtonRow";
-import { InkText } from "@/src/components/ui/InkText";
-import { Notice } from "@/src/components/ui/Notice";
-import { usePalette } from "@/src/components/ui/themed";
+import type { PictureWork } from "@/src/hooks/usePictureWork";
 
-import type { PictureWork } from "../hooks/usePictureWork";
+import { OpenSettingsButton } from "../OpenSettingsButton";
+import { ActionButton } from "../ui/ActionButton";
+import { ButtonRow } from "../ui/ButtonRow";
+import { InkText } from "../ui/InkText";
+import { Notice } from "../ui/Notice";
+import { usePalette } from "../ui/themed";
 
 /** `alternative` points to the built-in pictures, for when the camera or photos are refused. */
 type Props = { work: PictureWork; alternative: string };

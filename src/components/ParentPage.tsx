@@ -1,7 +1,7 @@
 import type { ComponentProps } from "react";
 
-import { PageFrame } from "@/src/components/PageFrame";
-import type { HeaderContent } from "@/src/components/PageHeader";
+import { PageFrame } from "./PageFrame";
+import type { HeaderContent } from "./PageHeader";
 
 type Props = Omit<ComponentProps<typeof PageFrame>, "header"> & HeaderContent;
 

@@ -1,0 +1,70 @@
+import { useNavigation } from "@react-navigation/native";
+
+import scenes from "@/assets/art/scenes.json";
+import { ChildPage } from "@/src/components/ChildPage";
+import { ActionButton } from "@/src/components/ui/ActionButton";
+import { Artwork } from "@/src/components/ui/Artwork";
+import { ButtonRow, rowStyles } from "@/src/components/ui/ButtonRow";
+import { RoundButton } from "@/src/components/ui/RoundButton";
+import { Spotlight } from "@/src/components/ui/Spotlight";
+import type { Postbox } from "@/src/domain/records";
+import { useWishIds } from "@/src/hooks/usePostbox";
+import { attempt } from "@/src/store/toastStore";
+import { requireRoomForWish } from "@/src/store/wishActions";
+
+import { PICTURE_SOURCES, type PictureSource } from "../pictureSources";
+import { ArrangeableWishes } from "./ArrangeableWishes";
+
+const PAGE = { title: "My wishes", aboveTabs: true };
+
+export function OpenWishList({ postbox }: { postbox: Postbox }) {
+  const navigation = useNavigation();
+  const postboxId = postbox.id;
+  const wishIds = useWishIds(postboxId);
+  if (!wishIds) return <ChildPage {...PAGE} postbox={postbox} fixed />;
+
+  const startWish = (startWith?: PictureSource) =>
+    attempt(() => {
+      requireRoomForWish(postboxId);
+      navigation.navigate("WishEditor", { postboxId, wishId: null, startWith });
+    });
+
+  return (
+    <ChildPage
+      {...PAGE}
+      postbox={postbox}
+      fixed={wishIds.length > 0}
+      footer={
+        <ButtonRow>
+          <ActionButton
+            label="Add a wish"
+            icon="plus"
+            onPress={() => startWish()}
+            style={rowStyles.grow}
+          />
+          <ButtonRow>
+            {PICTURE_SOURCES.map(({ source, icon, tone, startLabel }) => (
+              <RoundButton
+                key={source}
+                label={startLabel}
+                ink={tone}
+                icon={icon}
+                onPress={() => startWish(source)}
+              />
+            ))}
+          </ButtonRow>
+        </ButtonRow>
+      }
+    >
+      {wishIds.length > 0 ? (
+        <ArrangeableWishes postboxId={postboxId} wishIds={wishIds} />
+      ) : (
+        <Spotlight
+          picture={<Artwork source={scenes.wishes} width={120} />}
+          title="What would you love this Christmas?"
+          hint="Write it, or start with a picture, a photo or a toy."
+        />
+      )}
+    </ChildPage>
+  );
+}
