@@ -5,9 +5,18 @@ const MONTHS =
 
 const twoDigits = (value: number) => String(value).padStart(2, "0");
 
-/** "10 December 2027 at 18:05", in the device's time zone. */
+/** "10 December 2027". Every label is in the device's time zone. */
+export function dayLabel(instant: string) {
+  const date = new Date(instant);
+  return `${date.getDate()} ${MONTHS[date.getMonth()]} ${date.getFullYear()}`;
+}
+
+/** "10 December 2027 at 18:05" */
 export function momentLabel(instant: string) {
   const date = new Date(instant);
-  const time = `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;
-  return `${date.getDate()} ${MONTHS[date.getMonth()]} ${date.getFullYear()} at ${time}`;
+  return `${dayLabel(instant)} at ${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;
 }
+
+/** "10 December 2027 at 18:05:09", which tells apart two moments in one minute. */
+export const exactMomentLabel = (instant: string) =>
+  `${momentLabel(instant)}:${twoDigits(new Date(instant).getSeconds())}`;

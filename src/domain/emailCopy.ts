@@ -1,14 +1,15 @@
 import type { FrozenWish, SealedLetter } from "./records";
+import { inSentence } from "./text";
 
 export type EmailCopy = { subject: string; body: string };
 
 function bullet({ title, note, favourite, link }: FrozenWish) {
   const details = [...note.split("\n"), link].filter(Boolean);
-  return [`• ${title}${favourite ? " ★" : ""}`, ...details].join("\n  ");
+  return [`• ${inSentence(title)}${favourite ? " ★" : ""}`, ...details].join("\n  ");
 }
 
 export function emailCopyOf({ nickname, season, body, wishSnapshot }: SealedLetter): EmailCopy {
-  const subject = `${nickname}'s letter to Santa, Christmas ${season}`;
+  const subject = `${inSentence(nickname)}'s letter to Santa, Christmas ${season}`;
   const wishes =
     wishSnapshot.length > 0 ? [`Wish list\n${wishSnapshot.map(bullet).join("\n")}`] : [];
   return { subject, body: [subject, body, ...wishes].join("\n\n") };

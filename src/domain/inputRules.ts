@@ -5,7 +5,14 @@ import { MAX_POSTBOXES, MAX_WISHES, TEXT_LIMITS } from "./limits";
 import { readLink } from "./links";
 import type { FrozenWish, WishFields } from "./records";
 import { Refusal } from "./refusal";
-import { isBlank, isSameNickname, lengthProblem, tidyLine, tidyParagraphs } from "./text";
+import {
+  inSentence,
+  isBlank,
+  isSameNickname,
+  lengthProblem,
+  tidyLine,
+  tidyParagraphs,
+} from "./text";
 
 const field = (problemIn: (typed: string) => string | undefined) =>
   string().test((typed = "", context) => {
@@ -46,7 +53,7 @@ export function nicknameProblem(nickname: string, taken: string[]) {
       const clash = taken.find((other) => isSameNickname(other, typed));
       return clash === undefined
         ? requiredText(tidyLine(typed), TEXT_LIMITS.nickname, "A nickname", "Type a nickname.")
-        : `${clash} already has a postbox. Choose a different nickname.`;
+        : `${inSentence(clash)} already has a postbox. Choose a different nickname.`;
     }),
   });
   const problems: { nickname?: string } = problemsIn(schema, { nickname });

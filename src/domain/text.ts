@@ -1,17 +1,42 @@
-import { countGraphemes } from "unicode-segmenter/grapheme";
+import { collectGraphemes, countGraphemes } from "unicode-segmenter/grapheme";
 
 // The longest emoji. Bounding code units too keeps every record under Android's 2 MB per value.
-const MOST_UNITS_PER_CHARACTER = 15;
+export const MOST_UNITS_PER_CHARACTER = 15;
 
-const CONTROLS = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f-\u009f]/g;
-const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\u2800\u3164\ufe0e\ufe0f\ufeff]/g;
+/** In code units. No writing puts this much on one letter, and laying out a pile takes seconds. */
+export const TALLEST_PILE = 64;
+// Nothing below U+0300 joins the letter before it, so most text is never split into characters.
+const POSSIBLE_PILE = new RegExp(`[\\u0300-\\uffff]{${TALLEST_PILE},}`, "g");
 
-const visiblePart = (text: string) => text.replace(INVISIBLE, "").replace(CONTROLS, "").trim();
+const LINE_BREAKS = /\r\n?|[\v\f\u001c-\u001e\u0085\u2028\u2029]/g;
+const CONTROLS = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f]/g;
+const PLACEHOLDERS = /[\ufeff\ufff9-\ufffc]/g;
+const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+const INVISIBLE = /[\u00ad\u200b-\u200d\u2060-\u2064\u2800\u3164\ufe0e\ufe0f]/g;
+
+/** Cuts any character with a pile of marks on it down to its start. */
+export const withoutPiles = (text: string) =>
+  text.replace(POSSIBLE_PILE, (run) =>
+    collectGraphemes(run)
+      .map((character) => (character.length < TALLEST_PILE ? character : [...character][0]))
+      .join(""),
+  );
+
+/** Drops what dictation, or a picture in copied text, leaves behind. */
+export const withoutPlaceholders = (text: string) => text.replace(PLACEHOLDERS, "");
+
+export const withPlainLineBreaks = (text: string) => text.replace(LINE_BREAKS, "\n");
+
+const withoutDirectionMarks = (text: string) => text.replace(DIRECTION_MARKS, "");
+
+const plain = (text: string) =>
+  withoutPlaceholders(withPlainLineBreaks(text)).replace(CONTROLS, "").trim();
+
+const visiblePart = (text: string) => plain(withoutDirectionMarks(text).replace(INVISIBLE, ""));
 
 export const isBlank = (text: string) => visiblePart(text) === "";
 
-export const tidyParagraphs = (text: string) =>
-  isBlank(text) ? "" : text.replace(/\r\n?/g, "\n").replace(CONTROLS, "").trim();
+export const tidyParagraphs = (text: string) => (isBlank(text) ? "" : withoutPiles(plain(text)));
 
 export const tidyLine = (text: string) => tidyParagraphs(text).replace(/\s+/g, " ");
 
@@ -29,7 +54,7 @@ export function lengthProblem(text: string, limit: number, subject: string) {
   if (text.length <= limit) return undefined;
   const rule = `${subject} can have up to ${countInWords(limit, "character")}.`;
   if (isTooBigToStore(text, limit)) return `${rule} This is far too long to keep.`;
-  const extra = countGraphemes(text) - limit;
+  const extra = countGraphemes(withoutDirectionMarks(text)) - limit;
   return extra > 0 ? `${rule} This has ${withCommas(extra)} too many.` : undefined;
 }
 
@@ -43,13 +68,21 @@ const comparable = (nickname: string) =>
 
 export const isSameNickname = (one: string, other: string) => comparable(one) === comparable(other);
 
-const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\ud802\ud803\ud83a\ud83b]/;
 
-/** A nickname or title for use inside a sentence, whose order Hebrew or Arabic would upset. */
-export const inSentence = (name: string) =>
-  RIGHT_TO_LEFT.test(name) ? `\u200e\u2068${name}\u2069` : name;
+/**
+ * A nickname or title for use inside an English sentence, whose order Hebrew or Arabic would upset.
+ * The isolate keeps the name's own order. The left-to-right marks around it are for whatever looks
+ * inside an isolate for a paragraph's direction, as browsers do, or knows no isolates at all.
+ */
+export function inSentence(name: string) {
+  // A pasted name can bring marks of its own, which would close the isolate or outlast it.
+  const bare = withoutDirectionMarks(name);
+  return RIGHT_TO_LEFT.test(bare) ? `\u200e\u2068${bare}\u2069\u200e` : bare;
+}
 
 export function joinNames(names: string[]) {
-  const last = names.at(-1) ?? "";
-  return names.length > 1 ? `${names.slice(0, -1).join(", ")} and ${last}` : last;
+  const shown = names.map(inSentence);
+  const last = shown.pop() ?? "";
+  return shown.length > 0 ? `${shown.join(", ")} and ${last}` : last;
 }

@@ -1,26 +1,39 @@
-import { useContext, useEffect, useRef } from "react";
+import { useContext, useEffect, useRef, useState } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import { radius, size, space, typeScale } from "@/constants/theme";
+import { cutOffFor, entryProblem, FIELD_ROOM } from "@/src/domain/fieldBounds";
+import { withoutPiles } from "@/src/domain/text";
 
 import { InkText } from "./InkText";
 import { KeepInView, type Measurable } from "./ScrollArea";
 import { themed, usePalette } from "./themed";
 
-type Props = TextInputProps & {
+type Props = Omit<TextInputProps, "maxLength"> & {
   label: string;
+  value: string;
+  onChangeText: (text: string) => void;
   problem?: string;
-  /** Takes the page's spare height, and scrolls inside itself. */
+  /** For a page of text: has room for a letter, takes the spare height and scrolls inside itself. */
   fills?: boolean;
 };
 
-// There is no `maxLength`: it would cut a paste short without a word, and an emoji in half.
-export function FormField({ label, problem, fills, style, ...input }: Props) {
+export function FormField({ label, value, onChangeText, problem, fills, style, ...input }: Props) {
   const styles = useStyles();
   const palette = usePalette();
   const field = useRef<Measurable>(null);
   const keepInView = useContext(KeepInView);
-  const hasProblem = problem !== undefined;
+  const [refused, setRefused] = useState<{ reason: string; kept: string }>();
+  const room = fills ? FIELD_ROOM.page : FIELD_ROOM.short;
+  const message = [refused?.kept === value && refused.reason, problem].filter(Boolean).join("\n");
+  const hasProblem = message !== "";
+
+  // When `value` stays as it was, the input goes back to it.
+  const takeIn = (text: string) => {
+    const reason = entryProblem(text, room);
+    setRefused(reason === undefined ? undefined : { reason, kept: value });
+    if (reason === undefined) onChangeText(text);
+  };
 
   useEffect(() => {
     if (hasProblem) keepInView(field.current);
@@ -33,6 +46,10 @@ export function FormField({ label, problem, fills, style, ...input }: Props) {
       </InkText>
       <TextInput
         {...input}
+        // A stored draft may hold a pile.
+        value={withoutPiles(value)}
+        maxLength={cutOffFor(room)}
+        onChangeText={takeIn}
         aria-label={label}
         placeholderTextColor={palette.muted}
         onFocus={() => keepInView(field.current)}
@@ -46,7 +63,7 @@ export function FormField({ label, problem, fills, style, ...input }: Props) {
       />
       {hasProblem && (
         <InkText ink="berry" role="alert" aria-live="polite">
-          {problem}
+          {message}
         </InkText>
       )}
     </View>
