@@ -9,6 +9,7 @@ import {
   REMINDER_MODES,
   type DoorProgress,
   type FrozenWish,
+  type InterruptedPostbox,
   type InterruptedWish,
   type LetterDraft,
   type MailLogEntry,
@@ -89,6 +90,15 @@ export const interruptedWishSchema: ObjectSchema<InterruptedWish> = object({
   postboxId: id,
   wishId: optionalText,
   fields: frozenWishSchema.shape({ link: text }).defined(),
+});
+
+export const interruptedPostboxSchema: ObjectSchema<InterruptedPostbox> = object({
+  postboxId: optionalText,
+  fields: object({
+    nickname: text,
+    avatarId: text.oneOf(AVATAR_IDS),
+    photoPath: picture,
+  }).defined(),
 });
 
 export const journalSchema = object({

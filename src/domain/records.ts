@@ -65,3 +65,9 @@ export type WishFields = Omit<FrozenWish, "link"> & { link: string };
 
 /** The wish being edited while the picker is open, in case Android restarts the app. */
 export type InterruptedWish = { postboxId: string; wishId: string | null; fields: WishFields };
+
+/** The postbox form's fields. A photo, when there is one, is used in place of the avatar. */
+export type PostboxFields = { nickname: string; avatarId: AvatarId; photoPath: string | null };
+
+/** The same for the postbox form. `postboxId` is null for one that is being created. */
+export type InterruptedPostbox = { postboxId: string | null; fields: PostboxFields };

@@ -1,6 +1,15 @@
-import type { WishFields } from "./records";
+import { isPictureFile } from "./pictureNames";
+import type { FrozenWish, WishFields } from "./records";
 import { isBlank } from "./text";
 import { toyOf, TOYS } from "./toys";
+
+type Titled = Pick<FrozenWish, "title" | "picturePath">;
+
+const NUMBERED = /^My wish \d+$/;
+
+/** A photo wish that is still called "My wish 3", which tells a reader nothing. */
+export const isUnnamedPhoto = ({ title, picturePath }: Titled) =>
+  isPictureFile(picturePath) && NUMBERED.test(title);
 
 function suggestedTitle(picturePath: string, position: number) {
   const toy = toyOf(picturePath);

@@ -1,6 +1,7 @@
 import { acceptWish, fullListProblem, refuseIf } from "@/src/domain/inputRules";
 import type { InterruptedWish, Wish, WishFields } from "@/src/domain/records";
 import { Refusal } from "@/src/domain/refusal";
+import { isBlank } from "@/src/domain/text";
 import { now } from "@/src/services/clockService";
 import { newId } from "@/src/services/idService";
 
@@ -57,6 +58,19 @@ export function addWish(postboxId: string, fields: WishFields) {
 
 export const editWish = (postboxId: string, wishId: string, fields: WishFields) =>
   changeWish(postboxId, wishId, () => acceptWish(fields));
+
+/** One write for all of them. A blank title keeps the old one, and a bad one changes nothing. */
+export function renameWishes(postboxId: string, titlesByWishId: Record<string, string>) {
+  const { wishes } = editableContents(postboxId);
+  const updatedAt = now().toISOString();
+  const renamed = wishes.map((wish) => {
+    const typed = titlesByWishId[wish.id] ?? "";
+    if (isBlank(typed)) return wish;
+    const { title } = acceptWish({ ...wish, title: typed, note: "", link: "" });
+    return title === wish.title ? wish : { ...wish, title, updatedAt };
+  });
+  if (renamed.some((wish, at) => wish !== wishes[at])) saveWishes(postboxId, renamed);
+}
 
 export const toggleFavourite = (postboxId: string, wishId: string) =>
   changeWish(postboxId, wishId, ({ favourite }) => ({ favourite: !favourite }));

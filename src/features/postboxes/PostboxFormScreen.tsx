@@ -14,7 +14,11 @@ import { usePostbox } from "@/src/hooks/usePostbox";
 
 import { usePostboxForm } from "./hooks/usePostboxForm";
 
-type Props = StaticScreenProps<{ postboxId?: string; isSetupStep?: boolean }>;
+type Props = StaticScreenProps<{
+  postboxId?: string;
+  isSetupStep?: boolean;
+  startWith?: "interruptedPick";
+}>;
 
 export function PostboxFormScreen({ route: { params } }: Props) {
   const postbox = usePostbox(params.postboxId);
