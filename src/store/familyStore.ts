@@ -6,6 +6,8 @@ import { Refusal } from "@/src/domain/refusal";
 
 import type { LetterEntry } from "./persistence/storageKeys";
 
+export type { LetterEntry };
+
 export type PostboxContents = { wishes: Wish[]; draft: string; openedDoors: number[] };
 
 type Family = {
