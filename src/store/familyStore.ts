@@ -1,7 +1,14 @@
 import { create } from "zustand";
 
 import { SCHEMA_VERSION } from "@/src/domain/limits";
-import type { InterruptedWish, Postbox, SealedLetter, Settings, Wish } from "@/src/domain/records";
+import type {
+  InterruptedPostbox,
+  InterruptedWish,
+  Postbox,
+  SealedLetter,
+  Settings,
+  Wish,
+} from "@/src/domain/records";
 import { Refusal } from "@/src/domain/refusal";
 
 import type { LetterEntry } from "./persistence/storageKeys";
@@ -21,6 +28,7 @@ type Family = {
   /** Read when a parent opens one. `null` is a letter that could not be read. */
   letters: Record<string, SealedLetter | null>;
   interruptedWish: InterruptedWish | null;
+  interruptedPostbox: InterruptedPostbox | null;
 };
 
 export const freshSettings = (currentSeason: number): Settings => ({
@@ -40,6 +48,7 @@ export const useFamily = create<Family>(() => ({
   letterIndex: [],
   letters: {},
   interruptedWish: null,
+  interruptedPostbox: null,
 }));
 
 export const findPostbox = (family: Family, postboxId: string | undefined) =>

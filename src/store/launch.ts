@@ -1,6 +1,7 @@
 /** Opens the family's storage: its version, an operation that was cut off, settings, postboxes. */
 import { seasonAt } from "@/src/domain/christmasDates";
 import { SCHEMA_VERSION } from "@/src/domain/limits";
+import type { Postbox } from "@/src/domain/records";
 import { now } from "@/src/services/clockService";
 import { listStoredKeys } from "@/src/services/storageService";
 
@@ -8,6 +9,7 @@ import { findPostbox, freshSettings, useFamily } from "./familyStore";
 import * as decoding from "./persistence/decoding";
 import * as keys from "./persistence/storageKeys";
 import * as records from "./persistence/storedRecords";
+import { holdPicture } from "./pictureCleanup";
 import { rebuildLostRecords } from "./rebuildLostRecords";
 import { showToast } from "./toastStore";
 
@@ -58,6 +60,21 @@ async function readFamily() {
   return { ...(await rebuildLostRecords(settings, postboxes)), interruptedWish };
 }
 
+/** Offered once: a parent who does not unlock is not asked again at every launch. */
+async function takeInterruptedPostbox(postboxes: Postbox[]) {
+  const key = keys.INTERRUPTED_POSTBOX_KEY;
+  if (!records.isStored(key)) return null;
+  const form = await records.loadRecord(
+    key,
+    decoding.decodeInterruptedPostbox,
+    "An unfinished postbox",
+  );
+  void records.saveRecords({ [key]: null });
+  if (!form || (form.postboxId && postboxes.every(({ id }) => id !== form.postboxId))) return null;
+  if (form.fields.photoPath) holdPicture(form.fields.photoPath);
+  return form;
+}
+
 export async function openFamily() {
   useFamily.setState({ phase: "opening" });
   try {
@@ -76,6 +93,7 @@ export async function openFamily() {
   }
   useFamily.setState({
     ...family,
+    interruptedPostbox: await takeInterruptedPostbox(family.postboxes),
     phase: "ready",
     letterIndex: keys.letterIndexOf(records.storedKeys()),
     interruptedWish: canResume ? family.interruptedWish : null,

@@ -2,7 +2,12 @@ import { letterProblem, refuseIf } from "@/src/domain/inputRules";
 import { TEXT_LIMITS } from "@/src/domain/limits";
 import type { FrozenWish, LetterDraft, SealedLetter, Wish } from "@/src/domain/records";
 import { Refusal } from "@/src/domain/refusal";
-import { isTooBigToStore, lengthProblem, tidyParagraphs } from "@/src/domain/text";
+import {
+  isTooBigToStore,
+  lengthProblem,
+  tidyParagraphs,
+  withoutPlaceholders,
+} from "@/src/domain/text";
 import { now } from "@/src/services/clockService";
 import { newId } from "@/src/services/idService";
 
@@ -18,7 +23,8 @@ import * as keys from "./persistence/storageKeys";
 import { refuseIfUnreadable, saveRecords, storedKeys } from "./persistence/storedRecords";
 
 /** A draft past the limit is kept too; it only cannot be sealed. */
-export function saveDraft(postboxId: string, body: string) {
+export function saveDraft(postboxId: string, typed: string) {
+  const body = withoutPlaceholders(typed);
   if (editableContents(postboxId).draft === body) return;
   if (isTooBigToStore(body, TEXT_LIMITS.letter)) {
     refuseIf(lengthProblem(body, TEXT_LIMITS.letter, "A letter"));

@@ -7,7 +7,7 @@ import { saveDraft, sealLetter } from "@/src/store/letterActions";
 import { lockParentMode, unlockParentMode, useParentGate } from "@/src/store/parentGate";
 import { useStoredKeys } from "@/src/store/persistence/storedRecords";
 import { useWriteQueue } from "@/src/store/persistence/writeQueue";
-import { choosePhoto, usePictureJob } from "@/src/store/pictureActions";
+import { abandonImport, choosePhoto } from "@/src/store/pictureActions";
 import { releasePictures, usePictureCleanup } from "@/src/store/pictureCleanup";
 import { createPostbox } from "@/src/store/postboxActions";
 import { openPostbox, usePostboxReads } from "@/src/store/postboxContents";
@@ -25,7 +25,6 @@ const MEMORY = [
   useFamily,
   useParentGate,
   usePictureCleanup,
-  usePictureJob,
   usePostboxReads,
   useReminders,
   useStoredKeys,
@@ -48,6 +47,7 @@ useToast.subscribe(({ message }) => message && toasts.push(message));
 export async function launch(fault = null) {
   await settle();
   lockParentMode();
+  abandonImport();
   for (const store of MEMORY) store.setState(store.getInitialState(), true);
   phone.fault = null;
   if (fault) failAfter(fault.step, fault.mode);

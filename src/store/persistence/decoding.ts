@@ -43,6 +43,8 @@ export const decodeDraft = (json: unknown) => one(schemas.draftSchema, json);
 export const decodeDoors = (json: unknown) => one(schemas.doorsSchema, json);
 export const decodeJournal = (json: unknown) => one(schemas.journalSchema, json);
 export const decodeInterruptedWish = (json: unknown) => one(schemas.interruptedWishSchema, json);
+export const decodeInterruptedPostbox = (json: unknown) =>
+  one(schemas.interruptedPostboxSchema, json);
 
 export function decodeLetter(json: unknown): Decoded<SealedLetter> {
   if (!matches(schemas.letterHeadSchema, json)) return { value: null, isWhole: false };

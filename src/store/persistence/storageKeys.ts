@@ -1,10 +1,11 @@
-/** The key layout of storage format 1. docs/storage.md describes it. */
+/** The key layout of storage format 1. docs/storage-and-privacy.md describes it. */
 
 export const VERSION_KEY = "schemaVersion";
 export const SETTINGS_KEY = "settings";
 export const POSTBOXES_KEY = "postboxes";
 export const JOURNAL_KEY = "journal";
 export const INTERRUPTED_WISH_KEY = "interruptedWish";
+export const INTERRUPTED_POSTBOX_KEY = "interruptedPostbox";
 
 export const wishesKey = (postboxId: string) => `wishes:${postboxId}`;
 export const draftKey = (postboxId: string) => `draft:${postboxId}`;
