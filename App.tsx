@@ -2,16 +2,20 @@ import { hide as hideSplash } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { TroubleScreen } from "@/src/components/TroubleScreen";
 import { loadFonts } from "@/src/components/ui/fonts";
+import { TouchWatcher } from "@/src/components/ui/touches";
 import { FamilyRoot } from "@/src/navigation/FamilyRoot";
+import { startGestures } from "@/src/services/gestureService";
 import { useFamily } from "@/src/store/familyStore";
 import { openFamily } from "@/src/store/launch";
 
 // Started before anything is drawn, so that they load while the family is being read.
 const fontsLoaded = loadFonts();
+startGestures();
 
 function Crashed({ resetErrorBoundary }: FallbackProps) {
   return (
@@ -35,26 +39,30 @@ export function App() {
   }, [canShow]);
 
   return (
-    <SafeAreaProvider>
-      <StatusBar style="auto" />
-      {canShow && (
-        <ErrorBoundary FallbackComponent={Crashed}>
-          {phase === "ready" && <FamilyRoot />}
-          {phase === "madeByNewerApp" && (
-            <TroubleScreen
-              title="Please update the app"
-              hint="Your family's letters were saved by a newer version. They have been left untouched."
-            />
+    <GestureHandlerRootView>
+      <TouchWatcher>
+        <SafeAreaProvider>
+          <StatusBar style="auto" />
+          {canShow && (
+            <ErrorBoundary FallbackComponent={Crashed}>
+              {phase === "ready" && <FamilyRoot />}
+              {phase === "madeByNewerApp" && (
+                <TroubleScreen
+                  title="Please update the app"
+                  hint="Your family's letters were saved by a newer version. They have been left untouched."
+                />
+              )}
+              {phase === "unavailable" && (
+                <TroubleScreen
+                  title="The postboxes could not be opened"
+                  hint="This device's storage did not answer. Nothing has been changed."
+                  onRetry={openFamily}
+                />
+              )}
+            </ErrorBoundary>
           )}
-          {phase === "unavailable" && (
-            <TroubleScreen
-              title="The postboxes could not be opened"
-              hint="This device's storage did not answer. Nothing has been changed."
-              onRetry={openFamily}
-            />
-          )}
-        </ErrorBoundary>
-      )}
-    </SafeAreaProvider>
+        </SafeAreaProvider>
+      </TouchWatcher>
+    </GestureHandlerRootView>
   );
 }

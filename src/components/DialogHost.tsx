@@ -7,6 +7,7 @@ import { dismissDialog, useDialog } from "@/src/store/dialogStore";
 import { ActionButton } from "./ui/ActionButton";
 import { InkText } from "./ui/InkText";
 import { themed, usePalette } from "./ui/themed";
+import { oncePerTap, TouchWatcher } from "./ui/touches";
 
 export function DialogHost() {
   const styles = useStyles();
@@ -22,41 +23,43 @@ export function DialogHost() {
   return (
     // The system's modal keeps screen readers and the keyboard inside the dialog.
     <Modal transparent statusBarTranslucent aria-label={open.title} onRequestClose={dismissDialog}>
-      <Dialog
-        visible
-        theme={{ colors: { backdrop: scrim } }}
-        onDismiss={dismissDialog}
-        style={[styles.dialog, box]}
-      >
-        <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
-          {open.illustration}
-          <InkText look="title" role="heading" centred>
-            {open.title}
-          </InkText>
-          {open.message !== undefined && (
-            <InkText look="letter" centred>
-              {open.message}
+      <TouchWatcher>
+        <Dialog
+          visible
+          theme={{ colors: { backdrop: scrim } }}
+          onDismiss={oncePerTap(dismissDialog)}
+          style={[styles.dialog, box]}
+        >
+          <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
+            {open.illustration}
+            <InkText look="title" role="heading" centred>
+              {open.title}
             </InkText>
-          )}
-          {open.choices.map(({ label, icon, isDestructive }, index) => (
+            {open.message !== undefined && (
+              <InkText look="letter" centred>
+                {open.message}
+              </InkText>
+            )}
+            {open.choices.map(({ label, icon, isDestructive }, index) => (
+              <ActionButton
+                key={label}
+                label={label}
+                icon={icon}
+                tone={isDestructive ? "berry" : "primary"}
+                outlined
+                onPress={() => open.answer(index)}
+                style={styles.button}
+              />
+            ))}
             <ActionButton
-              key={label}
-              label={label}
-              icon={icon}
-              tone={isDestructive ? "berry" : "primary"}
-              outlined
-              onPress={() => open.answer(index)}
+              label={open.dismissLabel}
+              icon={open.dismissIcon}
+              onPress={dismissDialog}
               style={styles.button}
             />
-          ))}
-          <ActionButton
-            label={open.dismissLabel}
-            icon={open.dismissIcon}
-            onPress={dismissDialog}
-            style={styles.button}
-          />
-        </ScrollView>
-      </Dialog>
+          </ScrollView>
+        </Dialog>
+      </TouchWatcher>
     </Modal>
   );
 }
@@ -65,7 +68,6 @@ const useStyles = themed((palette) =>
   StyleSheet.create({
     dialog: {
       alignSelf: "center",
-
       marginHorizontal: 0,
       borderRadius: radius.button,
       backgroundColor: palette.card,

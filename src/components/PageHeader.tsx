@@ -1,4 +1,5 @@
-import { createContext, useContext, type ReactNode } from "react";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { space } from "@/constants/theme";
@@ -19,17 +20,16 @@ export type HeaderContent = {
 // A header that grew with the largest text would leave no room for the page.
 const MOST_TEXT_SCALE = 1.3;
 
-/** The navigator provides this, so that a screen shown before it exists need not load it. */
-export const GoBack = createContext<(() => void) | null>(null);
-
 export function PageHeader({ title, subtitle, trailing, isHome }: HeaderContent) {
   const styles = useStyles();
-  const goBack = useContext(GoBack);
+  const navigation = useNavigation();
 
   return (
     <View style={styles.header}>
       <View style={[columnStyles.column, styles.row]}>
-        {goBack && !isHome && <RoundButton label="Back" icon="arrow-left" onPress={goBack} />}
+        {!isHome && (
+          <RoundButton label="Back" icon="arrow-left" onPress={() => navigation.goBack()} />
+        )}
         <View style={styles.words}>
           <InkText look="title" role="heading" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
             {title}

@@ -10,7 +10,7 @@ import { themed } from "./ui/themed";
 
 const readingTime = (message: string) => 3_000 + message.length * 50;
 
-/** Over the header's title and untouchable, so it is never under the keyboard or in a tap's way. */
+/** Untouchable, and between the header's buttons: never under the keyboard or over Back or Lock. */
 export function ToastHost() {
   const styles = useStyles();
   const { message, serial } = useToast();
@@ -39,7 +39,7 @@ const useStyles = themed((palette) =>
     host: {
       position: "absolute",
       left: size.touch + space.lg,
-      right: 0,
+      right: size.touch + space.lg,
       alignItems: "center",
       pointerEvents: "none",
     },

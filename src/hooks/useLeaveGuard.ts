@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useState } from "react";
 
 import { confirmLoss } from "@/src/store/dialogStore";
 import { attempt } from "@/src/store/toastStore";
@@ -11,10 +11,9 @@ type Options = {
   closeStep?: () => void;
 };
 
-/** Asks before any way of going back drops changes. Returns a way to save once, and leave. */
+/** Asks before any way of going back drops changes. Returns a way to save and leave. */
 export function useLeaveGuard({ hasChanges, onDiscard, closeStep }: Options) {
   const navigation = useNavigation();
-  const isSaving = useRef(false);
   const [isSaved, setIsSaved] = useState(false);
 
   usePreventRemove(!isSaved && (hasChanges || closeStep !== undefined), async ({ data }) => {
@@ -31,9 +30,7 @@ export function useLeaveGuard({ hasChanges, onDiscard, closeStep }: Options) {
 
   return (save: () => void) =>
     attempt(() => {
-      if (isSaving.current) return;
       save();
-      isSaving.current = true;
       setIsSaved(true);
     });
 }

@@ -1,18 +1,15 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 
 import { attempt } from "@/src/store/toastStore";
 
-/** Runs one action at a time, so that a double tap does it once. A refusal becomes a toast. */
+/** For an action that takes a while: it cannot be started again meanwhile. A refusal is a toast. */
 export function useSingleAction() {
-  const isRunning = useRef(false);
   const [isBusy, setIsBusy] = useState(false);
 
   const run = async (action: () => unknown) => {
-    if (isRunning.current) return;
-    isRunning.current = true;
+    if (isBusy) return;
     setIsBusy(true);
     await attempt(action);
-    isRunning.current = false;
     setIsBusy(false);
   };
   return { run, isBusy };

@@ -11,13 +11,13 @@ import { WishListScreen } from "@/src/features/wishes/WishListScreen";
 import { usePostbox } from "@/src/hooks/usePostbox";
 import { hasSealedThisSeason, useFamily } from "@/src/store/familyStore";
 
-import { HubTabBar } from "./HubTabBar";
+import { tabOptions, useTabBarOptions } from "./tabBarLook";
 
 const TABS = [
-  { name: "Wishes", icon: "gift-outline", Screen: WishListScreen, needsSeal: false },
-  { name: "Letter", icon: "email-outline", Screen: LetterScreen, needsSeal: false },
-  { name: "Countdown", icon: "weather-night", Screen: CountdownScreen, needsSeal: true },
-  { name: "Calendar", icon: "calendar-star", Screen: AdventScreen, needsSeal: true },
+  { name: "Wishes", icon: "gift-outline", getScreen: () => WishListScreen, needsSeal: false },
+  { name: "Letter", icon: "email-outline", getScreen: () => LetterScreen, needsSeal: false },
+  { name: "Countdown", icon: "weather-night", getScreen: () => CountdownScreen, needsSeal: true },
+  { name: "Calendar", icon: "calendar-star", getScreen: () => AdventScreen, needsSeal: true },
 ] as const;
 
 type TabName = (typeof TABS)[number]["name"];
@@ -30,30 +30,32 @@ const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
 export function ChildHub({ route }: StaticScreenProps<{ postboxId: string; screen?: TabName }>) {
   const postbox = usePostbox(route.params.postboxId);
   const hasSealed = useFamily((family) => postbox && hasSealedThisSeason(family, postbox));
+  const barOptions = useTabBarOptions();
   if (!postbox) return null;
-  const tabs = TABS.map((tab) => ({ ...tab, isLocked: tab.needsSeal && !hasSealed }));
 
   return (
-    <Tabs.Navigator
-      backBehavior="none"
-      screenOptions={{ headerShown: false }}
-      tabBar={(bar) => <HubTabBar {...bar} tabs={tabs} />}
-    >
-      {tabs.map(({ name, Screen, isLocked }) => (
-        <Tabs.Screen key={name} name={name}>
-          {({ navigation }) =>
-            isLocked ? (
-              <SealFirstScreen
-                postbox={postbox}
-                title={name}
-                onWrite={() => navigation.navigate("Letter")}
-              />
-            ) : (
-              <Screen postbox={postbox} />
-            )
-          }
-        </Tabs.Screen>
-      ))}
+    <Tabs.Navigator backBehavior="none" screenOptions={barOptions}>
+      {TABS.map(({ name, icon, getScreen, needsSeal }) => {
+        const isLocked = needsSeal && !hasSealed;
+        return (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            options={({ navigation }) =>
+              tabOptions(name, icon, isLocked, () => navigation.navigate(name))
+            }
+          >
+            {({ navigation }) => {
+              if (isLocked) {
+                const write = () => navigation.navigate("Letter");
+                return <SealFirstScreen postbox={postbox} title={name} onWrite={write} />;
+              }
+              const Screen = getScreen();
+              return <Screen postbox={postbox} />;
+            }}
+          </Tabs.Screen>
+        );
+      })}
     </Tabs.Navigator>
   );
 }

@@ -1,44 +1,29 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
-import { PostboxPickerScreen } from "@/src/features/postboxes/PostboxPickerScreen";
-import { WelcomeScreen } from "@/src/features/setup/WelcomeScreen";
+import { DialogHost } from "@/src/components/DialogHost";
+import { ToastHost } from "@/src/components/ToastHost";
+import { usePalette } from "@/src/components/ui/themed";
 import { onLeavingApp } from "@/src/services/appStateService";
 import { useFamily } from "@/src/store/familyStore";
-import { lockParentMode, useParentGate } from "@/src/store/parentGate";
+import { startHousekeeping } from "@/src/store/housekeeping";
+import { lockParentMode } from "@/src/store/parentGate";
 
-import type { Route } from "./routes";
-import { useRestOfApp, type RestOfApp } from "./useRestOfApp";
+import { FamilyStack } from "./FamilyStack";
+import { startingState } from "./startingState";
 
-/** Setup's second step, or a wish that Android cut off. */
-function unfinishedRoutes(): Route[] | undefined {
-  const { interruptedWish, postboxes } = useFamily.getState();
-  if (interruptedWish) {
-    const { postboxId, wishId } = interruptedWish;
-    return [
-      { name: "ChildHub", params: { postboxId } },
-      { name: "WishEditor", params: { postboxId, wishId, startWith: "interruptedPick" } },
-    ];
-  }
-  const hasJustSetUp = postboxes.length === 0 && useParentGate.getState().session !== null;
-  return hasJustSetUp ? [{ name: "PostboxForm", params: { isSetupStep: true } }] : undefined;
-}
-
-/** The picker works without a navigator, so launch does not wait for one: the first tap mounts it. */
-function Home({ rest }: { rest: RestOfApp | undefined }) {
-  const [overPicker, setOverPicker] = useState(unfinishedRoutes);
-  if (rest && overPicker) return <rest.FamilyStack overPicker={overPicker} />;
-  const open = (route: Route) => setOverPicker(overPicker ?? [route]);
-  return (
-    <PostboxPickerScreen
-      onPostbox={(postboxId) => open({ name: "ChildHub", params: { postboxId } })}
-      onParent={() => open({ name: "ParentDashboard" })}
-    />
-  );
-}
-
+/** There is no linking, so no address, history entry or notification leads to any screen. */
 export function FamilyRoot() {
-  const isSetUp = useFamily((family) => family.settings.setupComplete);
-  const rest = useRestOfApp();
+  const palette = usePalette();
+  const container = useNavigationContainerRef();
+  const [initialState] = useState(startingState);
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
+
+  useEffect(() => startHousekeeping(), []);
 
   useEffect(() => {
     const stopWatching = onLeavingApp(lockParentMode);
@@ -48,11 +33,29 @@ export function FamilyRoot() {
     };
   }, []);
 
+  // Setup and Delete All Data each leave no way back.
+  useEffect(
+    () =>
+      useFamily.subscribe(({ settings }, before) => {
+        if (settings.setupComplete !== before.settings.setupComplete) {
+          container.resetRoot(startingState());
+        }
+      }),
+    [container],
+  );
+
   return (
     <>
-      {isSetUp ? <Home rest={rest} /> : <WelcomeScreen />}
-      {rest && <rest.DialogHost />}
-      {rest && <rest.ToastHost />}
+      <NavigationContainer
+        ref={container}
+        theme={theme}
+        initialState={initialState}
+        documentTitle={{ enabled: false }}
+      >
+        <FamilyStack />
+      </NavigationContainer>
+      <DialogHost />
+      <ToastHost />
     </>
   );
 }

@@ -1,13 +1,6 @@
-import {
-  DefaultTheme,
-  NavigationContainer,
-  useNavigation,
-  useNavigationContainerRef,
-} from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
-import { GoBack } from "@/src/components/PageHeader";
-import { usePalette } from "@/src/components/ui/themed";
 import { ReviewScreen } from "@/src/features/letters/ReviewScreen";
 import { SealedLetterScreen } from "@/src/features/letters/SealedLetterScreen";
 import { DeletePostboxScreen } from "@/src/features/parent/DeletePostboxScreen";
@@ -17,11 +10,14 @@ import { PictureViewerScreen } from "@/src/features/pictures/PictureViewerScreen
 import { PostboxFormScreen } from "@/src/features/postboxes/PostboxFormScreen";
 import { PostboxPickerScreen } from "@/src/features/postboxes/PostboxPickerScreen";
 import { RemindersScreen } from "@/src/features/reminders/RemindersScreen";
+import { PrivacyScreen } from "@/src/features/setup/PrivacyScreen";
+import { WelcomeScreen } from "@/src/features/setup/WelcomeScreen";
 import { WishEditorScreen } from "@/src/features/wishes/WishEditorScreen";
 
 import { ChildHub } from "./ChildHub";
+import { ChildSide } from "./ChildSide";
 import { ParentGuard } from "./ParentGuard";
-import type { Route, Routes } from "./routes";
+import type { Routes } from "./routes";
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -38,36 +34,28 @@ function Picker() {
   );
 }
 
-/** There is no linking, so no address, history entry or notification leads to any screen. */
-export function FamilyStack({ overPicker }: { overPicker: Route[] }) {
-  const palette = usePalette();
-  const container = useNavigationContainerRef();
-  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
+/** With `getComponent` and inlined requires, a screen's code is evaluated when it first opens. */
+export function FamilyStack() {
   return (
-    <GoBack value={() => container.goBack()}>
-      <NavigationContainer
-        ref={container}
-        theme={theme}
-        initialState={{ routes: [{ name: "Picker" }, ...overPicker] }}
-        documentTitle={{ enabled: false }}
-      >
-        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-          <Stack.Screen name="Picker" component={Picker} />
-          <Stack.Screen name="ChildHub" component={ChildHub} />
-          <Stack.Screen name="WishEditor" component={WishEditorScreen} />
-          <Stack.Screen name="Pictures" component={PictureViewerScreen} />
-          <Stack.Screen name="Review" component={ReviewScreen} />
-          <Stack.Group screenLayout={({ children }) => <ParentGuard>{children}</ParentGuard>}>
-            <Stack.Screen name="ParentDashboard" component={ParentDashboardScreen} />
-            <Stack.Screen name="PostboxForm" component={PostboxFormScreen} />
-            <Stack.Screen name="PostboxDetail" component={PostboxDetailScreen} />
-            <Stack.Screen name="DeletePostbox" component={DeletePostboxScreen} />
-            <Stack.Screen name="SealedLetter" component={SealedLetterScreen} />
-            <Stack.Screen name="ParentPictures" component={PictureViewerScreen} />
-            <Stack.Screen name="Reminders" component={RemindersScreen} />
-          </Stack.Group>
-        </Stack.Navigator>
-      </NavigationContainer>
-    </GoBack>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
+      <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+      <Stack.Group screenLayout={({ children }) => <ChildSide>{children}</ChildSide>}>
+        <Stack.Screen name="Picker" component={Picker} />
+        <Stack.Screen name="ChildHub" getComponent={() => ChildHub} />
+        <Stack.Screen name="WishEditor" getComponent={() => WishEditorScreen} />
+        <Stack.Screen name="Pictures" getComponent={() => PictureViewerScreen} />
+        <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
+      </Stack.Group>
+      <Stack.Group screenLayout={({ children }) => <ParentGuard>{children}</ParentGuard>}>
+        <Stack.Screen name="ParentDashboard" getComponent={() => ParentDashboardScreen} />
+        <Stack.Screen name="PostboxForm" getComponent={() => PostboxFormScreen} />
+        <Stack.Screen name="PostboxDetail" getComponent={() => PostboxDetailScreen} />
+        <Stack.Screen name="DeletePostbox" getComponent={() => DeletePostboxScreen} />
+        <Stack.Screen name="SealedLetter" getComponent={() => SealedLetterScreen} />
+        <Stack.Screen name="ParentPictures" getComponent={() => PictureViewerScreen} />
+        <Stack.Screen name="Reminders" getComponent={() => RemindersScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
   );
 }

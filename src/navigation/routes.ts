@@ -16,6 +16,8 @@ type ParamsOf<Screen> = Screen extends (props: StaticScreenProps<infer Params>) 
 
 /** Each screen says what it takes, so features need nothing from this layer. */
 export type Routes = {
+  Welcome: undefined;
+  Privacy: undefined;
   Picker: undefined;
   ChildHub: ParamsOf<typeof ChildHub>;
   WishEditor: ParamsOf<typeof WishEditorScreen>;

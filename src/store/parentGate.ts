@@ -35,7 +35,7 @@ export function isParentModeStillOpen() {
   const time = now().getTime();
   const elapsed = Math.max(time - session.openedAt, performance.now() - session.openedAtUptime);
   const isOpen = time >= session.lastSeenAt && elapsed < PARENT_MODE_MS;
-  if (isOpen) session.lastSeenAt = time;
+  if (isOpen) useParentGate.setState({ session: { ...session, lastSeenAt: time } });
   else lockParentMode();
   return isOpen;
 }
@@ -44,7 +44,7 @@ export function requireParent() {
   if (!isParentModeStillOpen()) throw new Refusal("Parent Mode is locked. Unlock it to do that.");
 }
 
-/** Raises the device's prompt. A second call while it is up is a double tap, and gets `false`. */
+/** Raises the device's prompt. A second call while it is up gets `false`. */
 export async function askForParent(reason: string) {
   if (useParentGate.getState().isPrompting) return false;
   useParentGate.setState({ isPrompting: true });

@@ -18,7 +18,7 @@ export async function tour(app, stop) {
   await app.tap("Reindeer", "radio");
   await app.tap("Save");
 
-  await app.tap("Parent");
+  await app.enterParentMode();
   for (const [nickname, avatar] of [
     ["Juno", "Snowman"],
     ["Maximiliana-Rosalind", "Penguin"],

@@ -1,5 +1,8 @@
 /** Drives the browser preview as a family would, and looks at what it stored. */
 import type { Locator, Page } from "@playwright/test";
+import { setTimeout as sleep } from "node:timers/promises";
+
+import { DOUBLE_TAP_MS, SAME_SPOT } from "@/src/services/touchService";
 
 import { storedFamily, type Child } from "./storedFamily";
 
@@ -14,9 +17,22 @@ export class Preview {
   field = (name: string) => this.control(name, "textbox");
   text = (text: string | RegExp) =>
     this.page.getByText(text, { exact: true }).filter({ visible: true });
-  tap = (name: string | RegExp, role?: Role) => this.control(name, role).tap();
+  tap = (name: string | RegExp, role?: Role) => this.tapOn(this.control(name, role));
   tab = (name: string) => this.tap(name, "tab");
   postbox = (nickname: string) => this.tap(new RegExp(`^${nickname}, `));
+
+  private lastTap = { x: 0, y: 0, at: 0 };
+
+  /** At a person's pace: another tap on the same spot waits until it is no double tap. */
+  async tapOn(target: Locator) {
+    await target.tap({ trial: true });
+    const spot = await this.centreOf(target);
+    const { x, y, at } = this.lastTap;
+    if (Math.hypot(spot.x - x, spot.y - y) < 2 * SAME_SPOT)
+      await sleep(Math.max(at + DOUBLE_TAP_MS + 50 - Date.now(), 0));
+    await target.tap();
+    this.lastTap = { ...spot, at: Date.now() };
+  }
 
   /** Stores a family without running the app, then opens it. */
   async open(children: Child[], query = "", files: Record<string, Buffer> = {}) {

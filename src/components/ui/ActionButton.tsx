@@ -6,6 +6,7 @@ import { radius, size, space, type Tone } from "@/constants/theme";
 import { Glyph, type GlyphName } from "./Glyph";
 import { InkText } from "./InkText";
 import { usePalette } from "./themed";
+import { oncePerTap } from "./touches";
 
 type Props = {
   label: string;
@@ -36,7 +37,7 @@ export function ActionButton(props: Props) {
       disabled={disabled}
       rippleColor={pressed}
       underlayColor={pressed}
-      onPress={() => onPress()}
+      onPress={oncePerTap(onPress)}
       style={[
         styles.button,
         outlined && styles.outlined,

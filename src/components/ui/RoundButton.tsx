@@ -13,6 +13,7 @@ type Props = AccessibilityProps & {
   ink?: keyof Palette;
   /** Without the outline, for use inside a card. */
   bare?: boolean;
+  repeats?: boolean;
   disabled?: boolean;
 };
 

@@ -9,20 +9,24 @@ import {
 
 import { size } from "@/constants/theme";
 
+import { oncePerTap } from "./touches";
+
 type Props = AccessibilityProps & {
   onPress: () => void;
+  /** Quick taps on it are meant, as on Zoom in. */
+  repeats?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
 
 /** A card, tile or icon that can be tapped. It fades when pressed: a ripple slows a long list. */
-export function Tappable({ onPress, style, ...rest }: Props) {
+export function Tappable({ onPress, repeats, style, ...rest }: Props) {
   return (
     <Pressable
       role="button"
       {...rest}
-      onPress={() => onPress()}
+      onPress={oncePerTap(onPress, repeats)}
       style={({ pressed }) => [styles.target, style, (pressed || rest.disabled) && styles.faded]}
     />
   );

@@ -12,6 +12,7 @@ type Props = {
   icon: GlyphName;
   onPress: () => void;
   tone?: Tone;
+  repeats?: boolean;
   disabled?: boolean;
 };
 

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import art from "@/assets/art/launch.json";
@@ -25,6 +26,7 @@ const PROMISES: [GlyphName, string][] = [
 ];
 
 export function WelcomeScreen() {
+  const navigation = useNavigation();
   const isBlocked = useHasPasscode() === false;
   return (
     <PageFrame
@@ -61,6 +63,12 @@ export function WelcomeScreen() {
             <InkText>{promise}</InkText>
           </View>
         ))}
+        <ActionButton
+          label="Privacy"
+          icon="shield-lock-outline"
+          outlined
+          onPress={() => navigation.navigate("Privacy")}
+        />
       </Panel>
     </PageFrame>
   );

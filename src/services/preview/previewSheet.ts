@@ -1,4 +1,5 @@
 /** Stands in for a sheet of the phone's own, so it is the browser's dialog and not the app's. */
+import { countsAsPress, noteTouch } from "../touchService";
 
 type Sheet<Answer> = {
   title: string;
@@ -44,9 +45,11 @@ export function showPreviewSheet<Answer>(sheet: Sheet<Answer>) {
         "width:100%;min-height:48px;margin-top:8px;font:inherit",
         label,
       );
-      button.onclick = answerWith(answer);
+      button.onclick = ({ pageX, pageY, timeStamp }) =>
+        countsAsPress({ pageX, pageY, timeStamp }) && answerWith(answer)();
       dialog.append(button);
     }
+    dialog.onpointerdown = noteTouch;
     dialog.onclose = answerWith(sheet.dismissed);
     document.body.append(dialog);
     dialog.showModal();

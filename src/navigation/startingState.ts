@@ -1,0 +1,25 @@
+import { useFamily } from "@/src/store/familyStore";
+import { isParentModeStillOpen } from "@/src/store/parentGate";
+
+import type { Route } from "./routes";
+
+/** Setup's second step, or a form that Android cut off. */
+function unfinishedRoutes(): Route[] {
+  const { interruptedWish, postboxes } = useFamily.getState();
+  if (interruptedWish) {
+    const { postboxId, wishId } = interruptedWish;
+    return [
+      { name: "ChildHub", params: { postboxId } },
+      { name: "WishEditor", params: { postboxId, wishId, startWith: "interruptedPick" } },
+    ];
+  }
+  const hasJustSetUp = postboxes.length === 0 && isParentModeStillOpen();
+  return hasJustSetUp ? [{ name: "PostboxForm", params: { isSetupStep: true } }] : [];
+}
+
+export function startingState(): { routes: Route[] } {
+  const { setupComplete } = useFamily.getState().settings;
+  return {
+    routes: setupComplete ? [{ name: "Picker" }, ...unfinishedRoutes()] : [{ name: "Welcome" }],
+  };
+}
