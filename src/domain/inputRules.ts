@@ -5,6 +5,7 @@ import { MAX_POSTBOXES, MAX_WISHES, TEXT_LIMITS } from "./limits";
 import { readLink } from "./links";
 import type { FrozenWish, WishFields } from "./records";
 import { Refusal } from "./refusal";
+import { withAddressInLink } from "./sharedTitle";
 import {
   inSentence,
   isBlank,
@@ -45,7 +46,7 @@ const wishFormSchema = object({
 });
 
 export const wishProblems = (fields: WishFields): Partial<Record<keyof WishFields, string>> =>
-  problemsIn(wishFormSchema, fields);
+  problemsIn(wishFormSchema, withAddressInLink(fields));
 
 export function nicknameProblem(nickname: string, taken: string[]) {
   const schema = object({
@@ -82,13 +83,15 @@ export function refuseIf(problem: string | undefined) {
   if (problem !== undefined) throw new Refusal(problem);
 }
 
-export function acceptWish(fields: WishFields): FrozenWish {
-  refuseIf(Object.values(wishProblems(fields))[0]);
+/** `storedLink` is the wish's link before an edit. Left alone, it is kept to its last mark. */
+export function acceptWish(typed: WishFields, storedLink: string | null = null): FrozenWish {
+  refuseIf(Object.values(wishProblems(typed))[0]);
+  const fields = withAddressInLink(typed);
   return {
     title: tidyLine(fields.title),
     note: tidyParagraphs(fields.note),
     favourite: fields.favourite,
-    link: readLink(fields.link).address,
+    link: fields.link === storedLink ? storedLink : readLink(fields.link).address,
     picturePath: fields.picturePath,
   };
 }

@@ -1,5 +1,14 @@
+import { announcedAddresses, bareAddress } from "./addressFinding";
 import { TEXT_LIMITS } from "./limits";
-import { isBlank, isTooBigToStore, lengthProblem } from "./text";
+import { Refusal } from "./refusal";
+import {
+  isBlank,
+  isTooBigToStore,
+  lengthProblem,
+  withoutPiles,
+  withoutPlaceholders,
+  withPlainLineBreaks,
+} from "./text";
 
 type LinkReading = { address: string | null; problem?: string };
 
@@ -7,46 +16,29 @@ const PROBLEMS = {
   notALink: "That doesn't look like a website address. Try one like www.shop.example/bike.",
   scheme: "Only website links can be saved. They start with http:// or https://.",
   several: "There is more than one address here. Keep just the one you want.",
+  unclear:
+    "It isn't clear where this address ends. Copy it again from the browser, with nothing after it.",
   userName: "This address has a user name or password in it, so it can't be saved.",
   control: "This address has hidden characters in it. Try copying it again.",
 };
 
-// Copying from a message often brings direction marks along at either end.
-const STRAY_MARKS =
-  /(^|\s)[\u200b-\u200f\u202a-\u202e]+|[\u200b-\u200f\u202a-\u202e]{1,9}(?=\s|$)/g;
-const HIDDEN = /[\u0000-\u001f\u007f-\u009f\u200b-\u200f\u202a-\u202e\u2066-\u2069]/;
+// Persian and Indic words are spelt with joiners, so those count as hidden only after ASCII.
+const HIDDEN =
+  /[\u0000-\u001f\u007f-\u009f\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]|[!-~][\u200c\u200d]/;
 const OTHER_SCHEME =
-  /^(?:(?:javascript|vbscript|data|file|blob|mailto|tel|sms|intent|view-source):\S|(?!https?:)[a-z][a-z\d+.-]{0,30}:\/\/)/i;
-// Chinese and Japanese share texts put no space after an address, only their own punctuation.
-const ADDRESSES = /(?:https?:\/\/|\bwww\.)[^\s<>"“”«»，。！？、「」【】（）]+/gi;
-const BARE_HOST = /^[^\s/:@.]+(?:\.[^\s/:@.]+)*\.[^\s/:@.\d]{2,}(?::\d+)?(?:[/?#]\S*)?$/;
-// One address straight after another. One inside another follows a "/", "=" or "%3D".
-const RUN_ON_ADDRESS = /(?<=[a-z\d])(?<!%..)(?=https?:\/\/)/gi;
-const SENTENCE_MARK = /[.,!?;:'’…]/;
-const LONGEST_ENDING = 9;
-const BRACKET_PAIRS: Record<string, string> = { ")": "(", "]": "[" };
-
-const occurrences = (text: string, character: string) => text.split(character).length - 1;
-
-/** Drops the punctuation that belongs to the sentence around an address. */
-function withoutSentenceEnding(found: string) {
-  let address = found;
-  for (let dropped = 0; dropped < LONGEST_ENDING; dropped += 1) {
-    const last = address.at(-1) ?? "";
-    const opener = BRACKET_PAIRS[last];
-    const isUnopened = opener && occurrences(address, last) > occurrences(address, opener);
-    if (!isUnopened && !SENTENCE_MARK.test(last)) break;
-    address = address.slice(0, -1);
-  }
-  return address;
-}
+  /^\W{0,9}(?:(?:javascript|vbscript|data|file|blob|mailto|tel|sms|intent|view-source):\S|(?!https?:)[a-z][a-z\d+.-]{0,30}:\/\/)/i;
+// "www.shop" is what is left when a keyboard puts a space after the next dot.
+const WHOLE_HOST = /^(?!www\.[^.]*\.?$).*[^.]\.[^.]/;
 
 function addressesIn(pasted: string) {
   const firstHalf = pasted.slice(0, pasted.length / 2);
-  const isPastedTwice = pasted === firstHalf + firstHalf;
-  const text = (isPastedTwice ? firstHalf : pasted).replace(RUN_ON_ADDRESS, " ");
-  if (/^https?:\/\/\S+$/i.test(text) || BARE_HOST.test(text)) return [text];
-  return [...new Set(text.match(ADDRESSES)?.map(withoutSentenceEnding))];
+  const text = pasted === firstHalf + firstHalf ? firstHalf : pasted;
+  const announced = announcedAddresses(text);
+  const bare = bareAddress(text);
+  // "shop.example/go?to=https://…" is one address, and "Shop.example/Toys: https://…" the second.
+  return bare && announced.every(({ address }) => bare.address.includes(address))
+    ? [bare]
+    : announced;
 }
 
 function parse(address: string) {
@@ -65,18 +57,30 @@ export function readLink(typed: string): LinkReading {
   if (isTooBigToStore(typed, TEXT_LIMITS.link)) return { address: null, problem: tooLong(typed) };
   if (isBlank(typed)) return { address: null };
 
-  const text = typed.replace(STRAY_MARKS, "$1").trim();
+  const text = withoutPlaceholders(withPlainLineBreaks(typed)).trim();
   if (OTHER_SCHEME.test(text)) return refused(PROBLEMS.scheme);
-  const [address, ...others] = addressesIn(text);
-  if (address === undefined) return refused(PROBLEMS.notALink);
+  const [found, ...others] = addressesIn(text);
+  if (found === undefined) return refused(PROBLEMS.notALink);
   if (others.length > 0) return refused(PROBLEMS.several);
+  const { address, mayGoOn } = found;
+  // Parsing normalises the host, which takes seconds over a pile of marks.
+  if (withoutPiles(address) !== address) return refused(PROBLEMS.notALink);
   if (HIDDEN.test(address)) return refused(PROBLEMS.control);
 
   const url = parse(address);
   if (url?.username || url?.password) return refused(PROBLEMS.userName);
-  if (!url || !/[^.]\.[^.]/.test(url.hostname)) return refused(PROBLEMS.notALink);
+  if (!url || !WHOLE_HOST.test(url.hostname)) return refused(PROBLEMS.notALink);
+  if (mayGoOn) return refused(PROBLEMS.unclear);
   const problem = tooLong(url.href);
   return problem ? refused(problem) : { address: url.href };
+}
+
+/** Checks a link from storage. It has no sentence around it, so its last mark is its own. */
+export function acceptStoredLink(link: string) {
+  const url = /^https?:\/\//i.test(link) ? parse(link) : undefined;
+  if (!url) throw new Refusal(PROBLEMS.scheme);
+  if (url.username || url.password) throw new Refusal(PROBLEMS.userName);
+  return url.href;
 }
 
 export const hostOf = (address: string) => parse(address)?.host ?? address;

@@ -1,4 +1,4 @@
-import { readLink } from "@/src/domain/links";
+import { acceptStoredLink } from "@/src/domain/links";
 import { Refusal } from "@/src/domain/refusal";
 import { closeInAppBrowser, openInAppBrowser } from "@/src/services/linkService";
 
@@ -7,8 +7,7 @@ import { requireParent, useParentGate } from "./parentGate";
 export async function openWishLink(link: string) {
   requireParent();
   // Android would open any scheme, so what comes from storage is checked again.
-  const { address, problem } = readLink(link);
-  if (address === null) throw new Refusal(problem ?? "This wish has no link.");
+  const address = acceptStoredLink(link);
 
   // iOS's browser would otherwise stay on top of the locked app.
   const stopWatching = useParentGate.subscribe(({ session }) => session ?? closeInAppBrowser());

@@ -48,6 +48,20 @@ test("a stored link is checked again before it opens", async () => {
   expect(phone.openedPages).toEqual(["https://shop.example/Bike"]);
 });
 
+test.each([
+  "https://wiki.example/Toys_Inc.",
+  "https://shop.example/bike,",
+  "https://shop.example/bike)",
+  "https://shop.example/bike?",
+  "https://shop.example/bike%E3%80%82",
+  "https://shop.example/?a=1,https://other.example/",
+  "https://www.example/",
+])("the stored link %s opens unchanged", async (link) => {
+  void openWishLink(link);
+  await settle();
+  expect(phone.openedPages).toEqual([link]);
+});
+
 test("iOS's browser closes when Parent Mode ends", async () => {
   const browsing = openWishLink("https://shop.example/");
   await settle();

@@ -1,0 +1,104 @@
+/**
+ * Where an address starts and ends among words. Link-finding libraries are many times this size,
+ * and keep emoji and other scripts' punctuation or cut at a space without a word.
+ */
+
+export type FoundAddress = {
+  /** As it was typed. */
+  address: string;
+  /** What follows may be more of the address. */
+  mayGoOn: boolean;
+};
+
+const ADDRESS_START = /https?:\/\/|\bwww\./gi;
+const BARE_HOST = /^(?![^/]+www\.)[^/:@.]+(?:\.[^/:@.]+)*\.[^/:@.\d]{2,}(?::\d+)?(?:[/?#].*)?$/;
+// One address straight after another. One inside another follows a "/", "=" or "%3D".
+const RUN_ON_ADDRESS = /(?<=[a-z\d,;])(?<!%..)(?=https?:\/\/)/gi;
+
+// Chinese, Japanese and Arabic share texts put no space between an address and their punctuation.
+const PUNCTUATION = /[，。．｡！？、､；：～…،؛؟۔।॥]/;
+const EMOJI = /[©®‼⁉™\u2190-\u2bff\ud83c-\ud83e\ufe0f]/;
+const SPACE_OR_QUOTE = /[\s<>"`“”„«»‹›•\u202c\u2069]/;
+const OPENERS = "([{（［「『【《〈〔";
+const CLOSERS = ")]}）］」』】》〉〕";
+const SENTENCE_ENDING = /[.,!?;:'‘’*–—\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2068]/;
+const LEAD_IN = /['‘*\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2068]/;
+
+const WORD = /[a-z\d\u00c0-\u05ff\u0620-\u1fff\u3040-\ud7ff]/i;
+const PAGE_OR_QUERY = /\.(?:html?|php|aspx?|jsp|pdf|jpe?g|png|webp)\b|[?&][\w-]+=/i;
+const NEXT_WORD_HAS_PATH = /^\s*[^\s/]*(?:[a-z]\/\w|\/[a-z])/i;
+
+const isAscii = (character: string) => character < "\u0080";
+const isBoundary = (character: string) =>
+  SPACE_OR_QUOTE.test(character) || PUNCTUATION.test(character) || EMOJI.test(character);
+
+function addressAt(text: string, start: number) {
+  const awaited: string[] = [];
+  let end = start;
+  for (let at = start; at < text.length; at += 1) {
+    const character = text.charAt(at);
+    const closer = CLOSERS[OPENERS.indexOf(character)];
+    // Wide brackets belong to an address only among wide letters, or at the start of a part.
+    const opensWords = closer && !isAscii(character) && /[a-z\d]/i.test(text.charAt(at - 1));
+    if (isBoundary(character) || opensWords) break;
+    if (closer) awaited.push(closer);
+    else if (character === awaited.at(-1)) awaited.pop();
+    else if (CLOSERS.includes(character)) {
+      if (OPENERS[CLOSERS.indexOf(character)] === text[start - 1] || !isAscii(character)) break;
+      continue;
+    }
+    if (!closer && !SENTENCE_ENDING.test(character)) end = at + 1;
+  }
+  return text.slice(start, end);
+}
+
+function mayGoOn(address: string, before: string, after: string) {
+  // The rest of its line, or the next line when it was wrapped, up to any other address.
+  const rest = /^\n?.*/.exec(after)?.[0].split(ADDRESS_START)[0] ?? "";
+  if (PAGE_OR_QUERY.test(rest) || NEXT_WORD_HAS_PATH.test(rest)) return true;
+  if (address.endsWith("=") && EMOJI.test(rest.charAt(0))) return true;
+  // Among letters of its own script, punctuation is as likely part of a page's name.
+  const last = address.slice(-1);
+  if (!isAscii(last) && PUNCTUATION.test(rest.charAt(0))) return WORD.test(rest.charAt(1));
+
+  // With nothing before it, "…/red bike" is as likely one address as an address and a remark.
+  const endsInPlainWord = /^[A-Z]?[^A-Z\d.]+$/.test(address.split(/[/=]/).pop() ?? "");
+  const words = /^[^\S\n]/.test(rest) ? rest.trim().split(/\s+/) : [];
+  const readsOn = words.length === 1 || words.every((word) => /^[a-z\d]+$/.test(word));
+  return !WORD.test(before) && endsInPlainWord && WORD.test(words[0]?.[0] ?? "") && readsOn;
+}
+
+function foundAt(text: string, start: number): FoundAddress {
+  const address = addressAt(text, start);
+  const after = text.slice(start + address.length);
+  return { address, mayGoOn: mayGoOn(address, text.slice(0, start), after) };
+}
+
+/** The addresses that announce themselves with http://, https:// or www. Stops at a second one. */
+export function announcedAddresses(pasted: string) {
+  const text = pasted.replace(RUN_ON_ADDRESS, " ");
+  const found: FoundAddress[] = [];
+  let readTo = 0;
+  for (const { index } of text.matchAll(ADDRESS_START)) {
+    if (index < readTo) continue;
+    const next = foundAt(text, index);
+    readTo = index + next.address.length;
+    if (next.address !== found[0]?.address) found.push(next);
+    if (found.length > 1) break;
+  }
+  return found;
+}
+
+/** An address such as shop.example/bike, which counts only when it comes first. */
+export function bareAddress(text: string) {
+  const first = [...text].find(
+    (mark) => !isBoundary(mark) && !OPENERS.includes(mark) && !LEAD_IN.test(mark),
+  );
+  if (first === undefined) return undefined;
+  const start = text.indexOf(first);
+  const found = foundAt(text, start);
+  // "Mr.Potato Head" is words.
+  const standsOut =
+    found.address.includes("/") || !WORD.test(text.slice(start + found.address.length));
+  return standsOut && BARE_HOST.test(found.address) ? found : undefined;
+}
