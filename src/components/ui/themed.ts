@@ -1,8 +1,15 @@
+import { createContext, use } from "react";
 import { useColorScheme } from "react-native";
 
 import { palettes, type Palette } from "@/constants/theme";
 
-const useScheme = () => (useColorScheme() === "dark" ? "dark" : "light");
+/** Overrides the device's theme for what is below it. */
+export const FixedScheme = createContext<"light" | "dark" | null>(null);
+
+function useScheme() {
+  const device = useColorScheme();
+  return use(FixedScheme) ?? (device === "dark" ? "dark" : "light");
+}
 
 export const usePalette = () => palettes[useScheme()];
 
