@@ -1,6 +1,6 @@
 /**
- * Where an address starts and ends among words. Link-finding libraries are many times this size,
- * and keep emoji and other scripts' punctuation or cut at a space without a word.
+ * Where an address starts and ends among words. Link-finding libraries add 28 KB of bytecode or
+ * more, and still join an emoji to an address and cut one at a space without a word.
  */
 
 export type FoundAddress = {

@@ -1,3 +1,4 @@
+// date-fns's `format` would add 37 KB of bytecode for these three labels.
 const MONTHS =
   "January February March April May June July August September October November December".split(
     " ",
