@@ -85,7 +85,8 @@ export function refuseIf(problem: string | undefined) {
 
 /** `storedLink` is the wish's link before an edit. Left alone, it is kept to its last mark. */
 export function acceptWish(typed: WishFields, storedLink: string | null = null): FrozenWish {
-  refuseIf(Object.values(wishProblems(typed))[0]);
+  const { title, note, link } = wishProblems(typed);
+  refuseIf(title ?? note ?? (typed.link === storedLink ? undefined : link));
   const fields = withAddressInLink(typed);
   return {
     title: tidyLine(fields.title),

@@ -149,10 +149,12 @@ test("these tests parse with the phones' URL, not Node's", () => {
   expect(URL).toBe(jest.requireActual("whatwg-url-minimum").URL);
 });
 
-test("editing a wish keeps its stored link to the last mark", () => {
-  const link = "https://wiki.example/Toys_Inc.";
-  expect(acceptWish(wishFields("Kite", { link }), link).link).toBe(link);
-});
+test.each(["https://wiki.example/Toys_Inc.", "https://www.example/"])(
+  "editing a wish keeps its stored link %s",
+  (link) => {
+    expect(acceptWish(wishFields("Kite", { link }), link).link).toBe(link);
+  },
+);
 
 describe("share text as the title", () => {
   test.each([
