@@ -15,7 +15,12 @@ jest.mock("expo-notifications", () => jest.requireActual("./fakes/notifications"
 jest.mock("expo-web-browser", () => jest.requireActual("./fakes/webBrowser"));
 jest.mock("expo-crypto", () => jest.requireActual("./fakes/smallModules").crypto);
 jest.mock("expo-haptics", () => jest.requireActual("./fakes/smallModules").haptics);
-jest.mock("expo-image", () => jest.requireActual("./fakes/smallModules").image);
+jest.mock("expo-image", () => {
+  const { createElement } = jest.requireActual("react");
+  const { View } = jest.requireActual("react-native");
+  const { imageCache } = jest.requireActual("./fakes/smallModules");
+  return { Image: Object.assign((props) => createElement(View, props), imageCache) };
+});
 jest.mock("expo-font", () => ({ loadAsync: async () => undefined }));
 jest.mock(
   "react-native-safe-area-context",
