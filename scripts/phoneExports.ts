@@ -4,6 +4,7 @@ const FOLDER = "dist/phones";
 
 /** Under half the model app's 11.57 MB. */
 export const PHONE_SIZE_BUDGET = 5_700_000;
+export const PHONE_SIZE_TARGET = 4_400_000;
 
 type Metadata = { fileMetadata: Record<string, { bundle: string; assets: { path: string }[] }> };
 

@@ -1,0 +1,103 @@
+/**
+ * What is timed. Each step is handed to `watch`, which times or profiles it, and ends on the result
+ * that a person waits for, once the app has nothing more to do at that instant.
+ */
+import { phone } from "../../jest/fakes/phone";
+
+/** The cards that fill the first screen are drawn, each with its picture. */
+const isListUsable = (app) => app.has("Drag Wish 5") && app.pictures().length >= 5;
+
+/** No time passes before the tap, so no work can be put off until the app is idle. */
+export function launchToList(app, watch) {
+  app.launch();
+  return watch("Launch to a usable wish list", async () => {
+    const postbox = await app.untilShown(() => app.all(/^Pip, /)[0], "the picker");
+    await app.press(postbox.view, 0);
+    await app.untilShown(() => isListUsable(app), "a usable list");
+    await app.wait(0);
+  });
+}
+
+const storedText = (kind) =>
+  [...phone.storage].find(([key]) => key.startsWith(`santa:${kind}:`))?.[1] ?? "";
+
+/** Every everyday action, each the first time that it is done after launch. */
+export async function everyAction(app, watch) {
+  async function step(name, act, isDone) {
+    await watch(name, async () => {
+      await act();
+      await app.until(isDone, name);
+      await app.wait(0);
+    });
+    // What follows by itself belongs to no other step.
+    await app.wait(1_000);
+  }
+  async function tapStep(name, control, isDone, role) {
+    const view = await app.reach(control, role);
+    await step(name, () => app.press(view, 0), isDone);
+  }
+  const isStarred = (wish) =>
+    app.all(`Favourite: Wish ${wish}`)[0].props.accessibilityState.checked;
+
+  app.launch();
+  await app.find(/^Pip, /);
+  // Past the tidying that follows launch.
+  await app.wait(5_000);
+  await tapStep("Open a list", /^Pip, /, () => isListUsable(app));
+  await tapStep("The first star", "Favourite: Wish 2", () => isStarred(2));
+  for (const wish of [3, 4, 1])
+    await tapStep("A later star", `Favourite: Wish ${wish}`, () => isStarred(wish));
+  await app.tap("Move or delete Wish 3");
+  await tapStep(
+    "Move a wish",
+    "Move up",
+    () => app.all(/^Drag /)[1] === app.all("Drag Wish 3")[0] && app.has("Drag Wish 3"),
+  );
+  await tapStep("Open the wish editor", /^Wish 1, /, () => app.has("Title"));
+  await app.fill("Title", "Kite");
+  await tapStep("Save a wish", "Save", () => app.has("Drag Kite"));
+
+  await tapStep("Open the letter editor", "Letter", () => app.has("Your letter"), "tab");
+  const letter = () => app.all("Your letter", "textbox")[0].props.text;
+  const typed = `${letter()}x`;
+  await app.wait(1_000);
+  await step(
+    "Type a key, until it is saved",
+    () => app.fill("Your letter", typed),
+    () => storedText("draft").includes('!x"') && letter() === typed,
+  );
+  await tapStep("Review", "Review", () => app.has("Seal"));
+  await tapStep(
+    "Seal, until the ceremony starts",
+    "Seal",
+    () =>
+      phone.prompts > 0 &&
+      !app.has("Seal") &&
+      storedText("letter") !== "" &&
+      phone.storage.get("santa:postboxes").includes('"sealed"'),
+  );
+  await app.read(/sleeps/);
+  await tapStep("Open the calendar", "Calendar", () => app.has(/^Door 24/), "tab");
+  await tapStep("Open a door", /^Door 3\b/, () => app.has("Close"));
+  await app.tap("Close");
+  await tapStep("Open the child's kept letter", "Letter", () => app.says(/^Dear Santa/), "tab");
+  await app.tap("Back");
+
+  await tapStep("Open the dashboard", "Parent", () => app.has("Lock"));
+  await tapStep("Open a postbox as a parent", /^Pip, /, () => app.has(/^Sealed letter/));
+  await tapStep(
+    "Open a sealed letter",
+    /^Sealed letter/,
+    () => app.says(/^Dear Santa/) && app.has("Send Copy"),
+  );
+  await app.tap("Back");
+  await app.tap("Delete Postbox");
+  await app.fill("Nickname", "Pip");
+  const [{ id }] = JSON.parse(phone.storage.get("santa:postboxes"));
+  const isGone = () =>
+    app.says(/^Postbox deleted/) &&
+    ![...phone.storage.keys(), ...phone.files.keys()].some(
+      (it) => it.includes(id) || it.includes("/pip"),
+    );
+  await tapStep("Delete a postbox", "Delete Postbox", isGone);
+}
