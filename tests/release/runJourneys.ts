@@ -1,0 +1,43 @@
+/** Takes one platform's bundle through every journey, each on a new phone. */
+import "./pretendPlatform";
+
+import assert from "node:assert/strict";
+
+import { FamilyApp } from "./familyApp";
+import { everydayJourneys } from "./journeys/everyday";
+import { formatOneJourneys } from "./journeys/formatOne";
+import { standInJourneys } from "./journeys/standIn";
+import { clock } from "./native/eventLoop";
+import { bundleIn, PLATFORM } from "./releaseApp";
+import { screensNeverOpened } from "./screensSeen";
+import { withSourcePlaces } from "./sourcePlaces";
+import { resetPhone } from "../jest/fakes/phone";
+
+const JOURNEYS = {
+  ...standInJourneys,
+  ...everydayJourneys,
+  ...formatOneJourneys,
+  "between them, they open every screen": () => assert.deepEqual(screensNeverOpened(), []),
+};
+
+async function main() {
+  const bundle = bundleIn(process.argv[2]);
+  const firstDay = clock.now;
+  // A promise that is never settled would otherwise end the run quietly.
+  process.exitCode = 1;
+  let failures = 0;
+  for (const [name, journey] of Object.entries(JOURNEYS)) {
+    resetPhone();
+    clock.now = firstDay;
+    try {
+      await journey(new FamilyApp(bundle));
+      console.log(`ok      ${PLATFORM}: ${name}`);
+    } catch (error) {
+      failures += 1;
+      console.log(`FAILED  ${PLATFORM}: ${name}\n${withSourcePlaces(error.stack)}`);
+    }
+  }
+  process.exitCode = failures > 0 ? 1 : 0;
+}
+
+void main();
