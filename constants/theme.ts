@@ -54,14 +54,23 @@ export const palettes = { light, dark };
 export type Tone = "primary" | "berry" | "pine" | "gold";
 
 /** Paper is paper in both themes. */
-export const stationery = { sheet: "#FFFDF7", rule: raw.mist, edge: "#D9C39A" };
+export const stationery = { sheet: "#FCF4E0", print: "#FFFDF7", edge: "#D9C39A" };
 
 /** A role colour at 10%, for fills behind that colour's own text or icon. */
 export const tinted = (colour: string) => `${colour}1A`;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
-export const radius = { field: 12, panel: 14, row: 15, button: 16, tile: 18, logo: 24, round: 999 };
+export const radius = {
+  paper: 6,
+  field: 12,
+  panel: 14,
+  row: 15,
+  button: 16,
+  tile: 18,
+  logo: 24,
+  round: 999,
+};
 
 export const size = { touch: 48, field: 50, button: 54, dialog: 420, readable: 640 };
 

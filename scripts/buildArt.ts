@@ -37,13 +37,18 @@ async function main() {
     activity: art.emoji("scissors"),
     kindness: art.emoji("red-heart"),
     joke: art.emoji("face-with-tears-of-joy"),
-    wax: art.svg(100, 100, art.waxStamp),
-    envelopeBack: art.svg(240, 160, art.envelope.back),
-    envelopePocket: art.svg(240, 160, art.envelope.pocket),
-    envelopeFlap: art.svg(240, 160, art.envelope.flap),
     waiting: art.svg(360, 260, art.snowyNight("snowman")),
     christmas: art.svg(360, 260, art.snowyNight("teddy-bear")),
     over: art.svg(360, 260, art.snowyNight("deer")),
+  });
+  writeSet("seal", {
+    wax: art.svg(100, 100, art.waxStamp),
+    softWax: art.svg(100, 100, art.softWax),
+    hand: art.emoji("backhand-index-pointing-left"),
+    trim: art.svg(360, 10, art.paperTrim),
+    envelopeBack: art.svg(240, 160, art.envelope.back),
+    envelopePocket: art.svg(240, 160, art.envelope.pocket),
+    envelopeFlap: art.svg(240, 160, art.envelope.flap),
   });
 
   const mark = art.placed(art.sealedEnvelope, 26, 34, 0.2);

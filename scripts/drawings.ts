@@ -24,6 +24,17 @@ const WAX_LOBES = Array.from({ length: 11 }, (_, lobe) => {
   return `<circle cx="${x}" cy="${y}" r="${12 + (lobe % 3)}"/>`;
 }).join("");
 
+/** 100 × 100: a fresh drop, before the stamp spreads it. */
+export const softWax = `<circle cx="50" cy="50" r="48" fill="#F2C96B" opacity=".6"/>
+<circle cx="50" cy="52" r="39" fill="#962A24"/><circle cx="50" cy="49" r="38" fill="#C43D34"/>
+<path d="M25 42Q29 24 47 21" fill="none" stroke="#EE8C82" stroke-width="6" stroke-linecap="round"/>`;
+
+/** 360 × 10: the striped edge of an airmail letter. */
+export const paperTrim = Array.from({ length: 13 }, (_, stripe) => {
+  const colour = stripe % 2 ? "#1F6F5C" : "#B3362F";
+  return `<path d="M${stripe * 30} 0h18l-10 10h-18z" fill="${colour}"/>`;
+}).join("");
+
 /** 100 × 100. */
 export const waxStamp = `<g fill="#B3362F">${WAX_LOBES}<circle cx="50" cy="50" r="40"/></g>
 <circle cx="50" cy="50" r="31" fill="#962A24" stroke="#CF574D" stroke-width="3"/>

@@ -1,6 +1,7 @@
 import type { ComponentProps } from "react";
 
 import type { Postbox } from "@/src/domain/records";
+import { inSentence } from "@/src/domain/text";
 
 import { PageFrame } from "./PageFrame";
 import { PostboxAvatar } from "./PostboxAvatar";
@@ -9,7 +10,7 @@ type Props = Omit<ComponentProps<typeof PageFrame>, "header"> & { postbox: Postb
 
 /** A page that shows whose postbox it is. */
 export function ChildPage({ postbox, title, ...page }: Props) {
-  const subtitle = `${postbox.nickname}'s postbox`;
+  const subtitle = `${inSentence(postbox.nickname)}'s postbox`;
   return (
     <PageFrame
       {...page}

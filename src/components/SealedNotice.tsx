@@ -1,7 +1,10 @@
+import { useIsSealOnDisk } from "@/src/hooks/useLetters";
 import { SEALED_MESSAGE } from "@/src/store/familyStore";
 
 import { Notice } from "./ui/Notice";
 
-export function SealedNotice() {
+/** Until the letter is on disk, the page says "Not saved yet" instead. */
+export function SealedNotice({ postboxId }: { postboxId: string }) {
+  if (!useIsSealOnDisk(postboxId)) return null;
   return <Notice tone="pine" icon="lock-outline" message={SEALED_MESSAGE} />;
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
+import { NamePhotosScreen } from "@/src/features/letters/NamePhotosScreen";
 import { ReviewScreen } from "@/src/features/letters/ReviewScreen";
 import { SealedLetterScreen } from "@/src/features/letters/SealedLetterScreen";
 import { DeletePostboxScreen } from "@/src/features/parent/DeletePostboxScreen";
@@ -46,6 +47,7 @@ export function FamilyStack() {
         <Stack.Screen name="WishEditor" getComponent={() => WishEditorScreen} />
         <Stack.Screen name="Pictures" getComponent={() => PictureViewerScreen} />
         <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
+        <Stack.Screen name="NamePhotos" getComponent={() => NamePhotosScreen} />
       </Stack.Group>
       <Stack.Group screenLayout={({ children }) => <ParentGuard>{children}</ParentGuard>}>
         <Stack.Screen name="ParentDashboard" getComponent={() => ParentDashboardScreen} />

@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 
+import type { NamePhotosScreen } from "@/src/features/letters/NamePhotosScreen";
 import type { ReviewScreen } from "@/src/features/letters/ReviewScreen";
 import type { SealedLetterScreen } from "@/src/features/letters/SealedLetterScreen";
 import type { DeletePostboxScreen } from "@/src/features/parent/DeletePostboxScreen";
@@ -23,6 +24,7 @@ export type Routes = {
   WishEditor: ParamsOf<typeof WishEditorScreen>;
   Pictures: ParamsOf<typeof PictureViewerScreen>;
   Review: ParamsOf<typeof ReviewScreen>;
+  NamePhotos: ParamsOf<typeof NamePhotosScreen>;
   ParentDashboard: undefined;
   PostboxForm: ParamsOf<typeof PostboxFormScreen>;
   PostboxDetail: ParamsOf<typeof PostboxDetailScreen>;

@@ -22,13 +22,18 @@ const MAIL_TOASTS: Record<MailResult, string> = {
 const keepInMemory = (key: string, letter: SealedLetter | null) =>
   useFamily.setState(({ letters }) => ({ letters: { ...letters, [key]: letter } }));
 
-export async function openSealedLetter(key: string) {
-  requireParent();
+/** Needs no parent: a child may read the letter that their postbox was sealed with. */
+export async function openKeptLetter(key: string) {
   const letter =
     useFamily.getState().letters[key] ?? (await loadRecord(key, decodeLetter, "This letter"));
   keepInMemory(key, letter);
   if (!isStored(key)) useFamily.setState({ letterIndex: letterIndexOf(storedKeys()) });
   return letter;
+}
+
+export async function openSealedLetter(key: string) {
+  requireParent();
+  return openKeptLetter(key);
 }
 
 /** Needs no Parent Mode: on Android, the trip to the mail app has ended it. */

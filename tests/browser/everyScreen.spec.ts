@@ -1,7 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 
 import { expect, test } from "./fixtures";
-import { enlargeText, findLayoutFaults } from "./layoutFaults";
+import { findLayoutFaults, openWithTextScale } from "./layoutFaults";
 import { tour } from "./tour";
 
 const START = "/?today=2027-12-10";
@@ -35,8 +35,7 @@ const LAYOUTS = {
 for (const [layout, { textScale, ...viewport }] of Object.entries(LAYOUTS)) {
   test(`nothing is clipped, unnamed or too small to tap: ${layout}`, async ({ app, page }) => {
     await page.setViewportSize(viewport);
-    await page.goto(START);
-    await page.evaluate(enlargeText, textScale);
+    await openWithTextScale(page, START, textScale);
     await tour(app, async (screen) => {
       await page.waitForTimeout(SETTLE_MS);
       await page.screenshot({ path: `test-results/screens/${layout}/${screen}.png` });

@@ -1,6 +1,16 @@
-/** Both functions run inside the page. */
+/** Opens the preview as a phone with that text size setting would show it. */
+export async function openWithTextScale(page, address, scale) {
+  // A browser always reports a scale of 1 to the app.
+  await page.route("**/*.js", async (route) => {
+    const script = await (await route.fetch()).text();
+    const body = script.replaceAll("fontScale:1,", `fontScale:${scale},`);
+    await route.fulfill({ body, contentType: "text/javascript" });
+  });
+  await page.goto(address);
+  await page.evaluate(enlargeText, scale);
+}
 
-/** Does what a phone's text size setting does, keeping to each text's own cap. */
+/** Runs inside the page, and keeps to each text's own cap. */
 export function enlargeText(scale) {
   const done = new WeakSet();
   const capOf = (element) => {
@@ -26,6 +36,7 @@ export function enlargeText(scale) {
   enlarge();
 }
 
+/** Runs inside the page. */
 export function findLayoutFaults() {
   const faults = [];
   const isShown = (element) =>

@@ -38,6 +38,44 @@ test("after 5 minutes, neither Back nor the browser's history reaches a parent s
   await expect(app.control("Delete All Data")).toHaveCount(0);
 });
 
+test("Parent Mode ends as soon as the picker shows, after setup too", async ({ app, page }) => {
+  await page.goto("/");
+  await app.setUp();
+  for (let visit = 0; visit < 2; visit += 1) {
+    await app.tap("Parent");
+    await app.control("Unlock").waitFor();
+    await expect(app.control("Lock")).toHaveCount(0);
+    await app.tap("Unlock");
+    await app.control("Lock").waitFor();
+    await app.tap("Back");
+  }
+});
+
+test("a toast leaves the Lock button in sight", async ({ app }) => {
+  await app.open([..."ABCDEFGH"].map((nickname) => ({ nickname })));
+  await app.enterParentMode();
+  await app.tap("Create Postbox");
+  const toast = await app.page.getByRole("alert").boundingBox();
+  expect(toast.x + toast.width).toBeLessThanOrEqual((await app.control("Lock").boundingBox()).x);
+});
+
+test("Privacy opens from Welcome and from the dashboard, which stays unlocked", async ({
+  app,
+  page,
+}) => {
+  const readPrivacy = async () => {
+    await app.tap("Privacy");
+    await expect(app.control("What uses the network", "heading")).toBeVisible();
+    await app.tap("Back");
+  };
+  await page.goto("/");
+  await readPrivacy();
+  await app.setUp();
+  await app.enterParentMode();
+  await readPrivacy();
+  await expect(app.control("Lock")).toBeVisible();
+});
+
 test("a lock closes a parent's open dialog", async ({ app }) => {
   await app.open([PIP]);
   await app.enterParentMode();
@@ -88,7 +126,7 @@ test("the nickname 🎅 survives a relaunch and the email", async ({ app, page }
   await page.reload();
   await app.postbox("🎅");
   await app.tab("Letter");
-  await app.tap("A happy memory");
+  await app.tap("Write it for me");
   await app.seal();
   await app.tap("Back");
   await app.enterParentMode();

@@ -116,11 +116,18 @@ export class Preview {
     ).setFiles(typeof file === "string" ? file : { name, mimeType: "", buffer: file });
   }
 
+  async openLetter(child: Child, files: Record<string, Buffer> = {}) {
+    await this.open([child], "", files);
+    await this.postbox(child.nickname);
+    await this.tab("Letter");
+  }
+
   async seal() {
     await this.tab("Letter");
     await this.tap("Review");
     await this.tap("Seal");
     await this.tap("Unlock");
+    await this.tap("Press the seal");
     await this.control("Countdown", "heading").waitFor();
   }
 

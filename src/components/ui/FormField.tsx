@@ -1,13 +1,17 @@
-import { useContext, useEffect, useRef, useState } from "react";
+import { useContext, useEffect, useRef, useState, type ComponentRef } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import { radius, size, space, typeScale } from "@/constants/theme";
 import { cutOffFor, entryProblem, FIELD_ROOM } from "@/src/domain/fieldBounds";
 import { withoutPiles } from "@/src/domain/text";
+import { takeSecondTouch } from "@/src/services/touchService";
 
 import { InkText } from "./InkText";
 import { KeepInView, type Measurable } from "./ScrollArea";
 import { themed, usePalette } from "./themed";
+import { useInsertionCheck } from "./useInsertionCheck";
+
+export type Caret = { start: number; end: number };
 
 type Props = Omit<TextInputProps, "maxLength"> & {
   label: string;
@@ -16,12 +20,17 @@ type Props = Omit<TextInputProps, "maxLength"> & {
   problem?: string;
   /** For a page of text: has room for a letter, takes the spare height and scrolls inside itself. */
   fills?: boolean;
+  /** Each new one focuses the field and puts the cursor there, once. */
+  caret?: Caret;
 };
 
-export function FormField({ label, value, onChangeText, problem, fills, style, ...input }: Props) {
+export function FormField(props: Props) {
+  const { label, value, onChangeText, problem, fills, caret, style, ...input } = props;
   const styles = useStyles();
   const palette = usePalette();
   const field = useRef<Measurable>(null);
+  const typing = useRef<ComponentRef<typeof TextInput>>(null);
+  const [placedCaret, setPlacedCaret] = useState<Caret>();
   const keepInView = useContext(KeepInView);
   const [refused, setRefused] = useState<{ reason: string; kept: string }>();
   const room = fills ? FIELD_ROOM.page : FIELD_ROOM.short;
@@ -29,15 +38,21 @@ export function FormField({ label, value, onChangeText, problem, fills, style, .
   const hasProblem = message !== "";
 
   // When `value` stays as it was, the input goes back to it.
-  const takeIn = (text: string) => {
+  const admits = (text: string) => {
+    setPlacedCaret(caret);
     const reason = entryProblem(text, room);
     setRefused(reason === undefined ? undefined : { reason, kept: value });
-    if (reason === undefined) onChangeText(text);
+    return reason === undefined;
   };
+  useInsertionCheck(field, admits);
 
   useEffect(() => {
     if (hasProblem) keepInView(field.current);
   }, [hasProblem, keepInView]);
+
+  useEffect(() => {
+    if (caret) typing.current?.focus();
+  }, [caret]);
 
   return (
     <View ref={field} style={[styles.field, fills && styles.fills]}>
@@ -46,13 +61,20 @@ export function FormField({ label, value, onChangeText, problem, fills, style, .
       </InkText>
       <TextInput
         {...input}
+        ref={typing}
+        selection={caret === placedCaret ? undefined : caret}
+        onSelectionChange={() => setPlacedCaret(caret)}
         // A stored draft may hold a pile.
         value={withoutPiles(value)}
         maxLength={cutOffFor(room)}
-        onChangeText={takeIn}
+        onChangeText={(text) => admits(text) && onChangeText(text)}
         aria-label={label}
         placeholderTextColor={palette.muted}
-        onFocus={() => keepInView(field.current)}
+        onFocus={(event) => {
+          if (takeSecondTouch()) return typing.current?.blur();
+          keepInView(field.current);
+          input.onFocus?.(event);
+        }}
         style={[
           styles.input,
           input.multiline && styles.lines,

@@ -13,6 +13,7 @@ import { oncePerTap } from "./touches";
 
 type Props = AccessibilityProps & {
   onPress: () => void;
+  onLongPress?: () => void;
   /** Quick taps on it are meant, as on Zoom in. */
   repeats?: boolean;
   disabled?: boolean;

@@ -8,6 +8,7 @@ import { Tappable } from "./Tappable";
 import { usePalette } from "./themed";
 
 type Props = {
+  /** A line break keeps a long one narrow. */
   label: string;
   icon: GlyphName;
   onPress: () => void;
@@ -20,7 +21,7 @@ type Props = {
 export function TileButton({ label, icon, tone = "primary", ...rest }: Props) {
   const fill = { backgroundColor: tinted(usePalette()[tone]) };
   return (
-    <Tappable {...rest} aria-label={label} style={[styles.tile, fill]}>
+    <Tappable {...rest} aria-label={label.replace("\n", " ")} style={[styles.tile, fill]}>
       <Glyph name={icon} ink={tone} side={28} />
       <InkText look="tag" centred>
         {label}

@@ -10,7 +10,7 @@ import { InkText } from "../ui/InkText";
 import { Tappable } from "../ui/Tappable";
 
 /** Shows the parent the host before the tap that opens it. */
-export function renderWishLink(link: string) {
+export function WishLink({ link }: { link: string }) {
   const host = hostOf(link);
   return (
     <Tappable

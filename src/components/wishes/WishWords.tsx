@@ -2,7 +2,9 @@ import { StyleSheet, View } from "react-native";
 
 import { space } from "@/constants/theme";
 import type { FrozenWish } from "@/src/domain/records";
+import { countInWords } from "@/src/domain/text";
 
+import { WishLink } from "./WishLink";
 import { Glyph, type GlyphName } from "../ui/Glyph";
 import { InkText } from "../ui/InkText";
 
@@ -10,7 +12,12 @@ type Props = {
   wish: FrozenWish;
   /** On a card that opens the editor: the note is cut short, and the marks are in its own row. */
   isPreview?: boolean;
+  /** The link opens, in place of its sign. */
+  isParents?: boolean;
 };
+
+export const wishCountLabel = (count: number) =>
+  count === 0 ? "No wishes" : countInWords(count, "wish", "wishes");
 
 function Mark({ icon, label }: { icon: GlyphName; label: string }) {
   return (
@@ -25,23 +32,24 @@ export function LinkMark() {
   return <Mark icon="link-variant" label="Link for a grown-up" />;
 }
 
-export function WishWords({ wish: { title, note, favourite, link }, isPreview }: Props) {
+export function WishWords({ wish: { title, note, favourite, link }, isPreview, isParents }: Props) {
   return (
     <>
       <View style={styles.heading}>
         <InkText look="strong">{title}</InkText>
         {favourite && !isPreview && <Mark icon="star" label="Favourite" />}
-        {link !== null && !isPreview && <LinkMark />}
+        {link !== null && !isPreview && !isParents && <LinkMark />}
       </View>
       {note !== "" && (
         <InkText ink="muted" numberOfLines={isPreview ? 2 : undefined}>
           {note}
         </InkText>
       )}
+      {link !== null && isParents && <WishLink link={link} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: "row", alignItems: "center", gap: space.xs },
+  heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs },
 });

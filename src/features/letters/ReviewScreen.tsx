@@ -3,17 +3,15 @@ import { StackActions, useNavigation, type StaticScreenProps } from "@react-navi
 import { ChildPage } from "@/src/components/ChildPage";
 import { PageFrame } from "@/src/components/PageFrame";
 import { ActionButton } from "@/src/components/ui/ActionButton";
-import { Notice } from "@/src/components/ui/Notice";
-import { WishReading } from "@/src/components/wishes/WishReading";
-import { letterProblem } from "@/src/domain/inputRules";
-import { tidyParagraphs } from "@/src/domain/text";
+import { finishedLetter, sealProblem } from "@/src/domain/letterText";
+import { useIsSealOnDisk } from "@/src/hooks/useLetters";
 import { usePostbox, usePostboxPart } from "@/src/hooks/usePostbox";
 import { useSingleAction } from "@/src/hooks/useSingleAction";
 import { sealLetter } from "@/src/store/letterActions";
-import { useWriteQueue } from "@/src/store/persistence/writeQueue";
 
-import { LetterSheet } from "./components/LetterSheet";
-import { SealCeremony } from "./components/SealCeremony";
+import { SealCeremony } from "./components/ceremony/SealCeremony";
+import { Keepsake } from "./components/keepsake/Keepsake";
+import { ReviewAdvice } from "./components/ReviewAdvice";
 
 export function ReviewScreen({ route }: StaticScreenProps<{ postboxId: string }>) {
   const { postboxId } = route.params;
@@ -21,21 +19,26 @@ export function ReviewScreen({ route }: StaticScreenProps<{ postboxId: string }>
   const postbox = usePostbox(postboxId);
   const wishes = usePostboxPart(postboxId, "wishes");
   const draft = usePostboxPart(postboxId, "draft");
-  const isSealed = postbox?.status === "sealed";
-  const isOnDisk = useWriteQueue((queue) => isSealed && queue.waiting.length === 0);
+  const isOnDisk = useIsSealOnDisk(postboxId);
   const { run, isBusy } = useSingleAction();
   if (!postbox || !wishes || draft === undefined) return null;
 
+  const { nickname, season } = postbox;
+  const letter = { nickname, season, body: finishedLetter(draft), wishSnapshot: wishes };
   if (isOnDisk) {
     const toCountdown = StackActions.popTo("ChildHub", { postboxId, screen: "Countdown" });
     return (
-      <PageFrame>
-        <SealCeremony onDone={() => navigation.dispatch(toCountdown)} />
+      <PageFrame fixed>
+        <SealCeremony
+          letter={letter}
+          postbox={postbox}
+          onDone={() => navigation.dispatch(toCountdown)}
+        />
       </PageFrame>
     );
   }
 
-  const problem = letterProblem(draft);
+  const isWriting = postbox.status === "writing";
   return (
     <ChildPage
       postbox={postbox}
@@ -46,31 +49,16 @@ export function ReviewScreen({ route }: StaticScreenProps<{ postboxId: string }>
           label="Seal"
           icon="email-seal-outline"
           tone="berry"
-          disabled={problem !== undefined || isBusy || isSealed}
+          disabled={!isWriting || isBusy || sealProblem(draft) !== undefined}
           onPress={() => run(() => sealLetter(postboxId))}
         />
       }
     >
-      <WishReading
-        wishes={wishes}
-        above={[
-          problem === undefined ? (
-            <Notice
-              key="advice"
-              tone="primary"
-              icon="shield-account-outline"
-              message="Read it with a grown-up, then seal it together."
-            />
-          ) : (
-            <Notice key="problem" message={problem} />
-          ),
-          <LetterSheet
-            key="letter"
-            body={tidyParagraphs(draft)}
-            nickname={postbox.nickname}
-            season={postbox.season}
-          />,
-        ]}
+      <Keepsake
+        letter={letter}
+        postbox={postbox}
+        source={{ postboxId }}
+        above={isWriting && <ReviewAdvice postboxId={postboxId} draft={draft} wishes={wishes} />}
       />
     </ChildPage>
   );

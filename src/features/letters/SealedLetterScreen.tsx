@@ -1,32 +1,24 @@
 import type { StaticScreenProps } from "@react-navigation/native";
-import { useEffect } from "react";
 
 import { ParentPage } from "@/src/components/ParentPage";
 import { ActionButton } from "@/src/components/ui/ActionButton";
 import { Notice } from "@/src/components/ui/Notice";
-import { renderWishLink } from "@/src/components/wishes/WishLink";
-import { WishReading } from "@/src/components/wishes/WishReading";
 import { momentLabel } from "@/src/domain/dateLabels";
+import { usePostbox } from "@/src/hooks/usePostbox";
+import { useSealedLetter } from "@/src/hooks/useSealedLetter";
 import { useSingleAction } from "@/src/hooks/useSingleAction";
-import { useFamily } from "@/src/store/familyStore";
-import { useIsParentMode } from "@/src/store/parentGate";
-import { openSealedLetter, sendCopy } from "@/src/store/sealedLetterActions";
-import { attempt } from "@/src/store/toastStore";
+import { sendCopy } from "@/src/store/sealedLetterActions";
 
 import { EmailLog } from "./components/EmailLog";
-import { LetterSheet } from "./components/LetterSheet";
+import { Keepsake } from "./components/keepsake/Keepsake";
 
 export function SealedLetterScreen({ route }: StaticScreenProps<{ letterKey: string }>) {
   const { letterKey } = route.params;
-  const letter = useFamily((family) => family.letters[letterKey]);
-  const isParentMode = useIsParentMode();
+  const letter = useSealedLetter(letterKey);
+  const postbox = usePostbox(letter?.postboxId);
   const { run, isBusy } = useSingleAction();
 
-  useEffect(() => {
-    if (isParentMode) void attempt(() => openSealedLetter(letterKey));
-  }, [isParentMode, letterKey]);
-
-  if (!letter) {
+  if (!letter || !postbox) {
     return (
       <ParentPage title="Sealed letter">
         {letter === null && (
@@ -37,8 +29,8 @@ export function SealedLetterScreen({ route }: StaticScreenProps<{ letterKey: str
   }
   return (
     <ParentPage
-      title={`${letter.nickname}'s letter`}
-      subtitle={`Sealed ${momentLabel(letter.sealedAt)}`}
+      title="Sealed letter"
+      subtitle={momentLabel(letter.sealedAt)}
       fixed
       footer={
         <ActionButton
@@ -49,18 +41,12 @@ export function SealedLetterScreen({ route }: StaticScreenProps<{ letterKey: str
         />
       }
     >
-      <WishReading
-        wishes={letter.wishSnapshot}
-        renderLink={renderWishLink}
-        above={[
-          <LetterSheet
-            key="letter"
-            body={letter.body}
-            nickname={letter.nickname}
-            season={letter.season}
-          />,
-          ...(letter.emailLog.length > 0 ? [<EmailLog key="log" entries={letter.emailLog} />] : []),
-        ]}
+      <Keepsake
+        letter={letter}
+        postbox={postbox}
+        source={{ letterKey }}
+        isParents
+        above={letter.emailLog.length > 0 && <EmailLog entries={letter.emailLog} />}
       />
     </ParentPage>
   );

@@ -6,14 +6,14 @@ import { PostboxAvatar } from "@/src/components/PostboxAvatar";
 import { STATUS_LOOKS } from "@/src/components/postboxStatus";
 import { ActionButton } from "@/src/components/ui/ActionButton";
 import { ButtonRow, rowStyles } from "@/src/components/ui/ButtonRow";
-import { renderWishLink } from "@/src/components/wishes/WishLink";
 import { WishReading } from "@/src/components/wishes/WishReading";
+import { inSentence } from "@/src/domain/text";
 import { usePostbox, usePostboxPart } from "@/src/hooks/usePostbox";
 import { useFamily } from "@/src/store/familyStore";
 import { unlockList } from "@/src/store/postboxActions";
 import { attempt, showToast } from "@/src/store/toastStore";
 
-import { renderLetterShelf } from "./components/LetterShelf";
+import { letterShelfRows } from "./components/LetterShelf";
 
 export function PostboxDetailScreen({ route }: StaticScreenProps<{ postboxId: string }>) {
   const { postboxId } = route.params;
@@ -25,7 +25,9 @@ export function PostboxDetailScreen({ route }: StaticScreenProps<{ postboxId: st
 
   const reopen = () => {
     unlockList(postboxId);
-    showToast(`${postbox.nickname} can change the list and letter again. The sealed copy is kept.`);
+    showToast(
+      `${inSentence(postbox.nickname)} can change the list and letter again. The sealed copy is kept.`,
+    );
   };
 
   const above = [
@@ -55,7 +57,7 @@ export function PostboxDetailScreen({ route }: StaticScreenProps<{ postboxId: st
         />
       </ButtonRow>
     </Fragment>,
-    ...renderLetterShelf(
+    ...letterShelfRows(
       letterIndex.filter((letter) => letter.postboxId === postboxId),
       (letterKey) => navigation.navigate("SealedLetter", { letterKey }),
     ),
@@ -68,7 +70,7 @@ export function PostboxDetailScreen({ route }: StaticScreenProps<{ postboxId: st
       trailing={<PostboxAvatar postbox={postbox} />}
       fixed
     >
-      {wishes && <WishReading wishes={wishes} above={above} renderLink={renderWishLink} />}
+      {wishes && <WishReading wishes={wishes} above={above} source={{ postboxId }} isParents />}
     </ParentPage>
   );
 }

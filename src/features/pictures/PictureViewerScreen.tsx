@@ -4,15 +4,31 @@ import { StyleSheet, View } from "react-native";
 import { Gallery, type GalleryRefType } from "react-native-zoom-toolkit";
 
 import { PageFrame } from "@/src/components/PageFrame";
-import type { Album } from "@/src/components/pictures/album";
 import { WishPicture } from "@/src/components/pictures/WishPicture";
 import { InkText } from "@/src/components/ui/InkText";
+import { MeasuredArea } from "@/src/components/ui/MeasuredArea";
 import { RoundButton } from "@/src/components/ui/RoundButton";
+import type { WishSource } from "@/src/components/wishes/wishSource";
+import type { FrozenWish } from "@/src/domain/records";
+import { useFamily } from "@/src/store/familyStore";
 
-import { GestureArea } from "./components/GestureArea";
+/** `place` is the wish's place in its whole list. */
+type Target = WishSource & { place: number };
 
-export function PictureViewerScreen({ route }: StaticScreenProps<Album>) {
-  const { wishes, start } = route.params;
+/** The wishes that have a picture, and which of them to open at. */
+function albumOf(target: Target) {
+  const { contents, letters } = useFamily.getState();
+  const all =
+    ("letterKey" in target
+      ? letters[target.letterKey]?.wishSnapshot
+      : contents[target.postboxId]?.wishes) ?? [];
+  const pictured = (wishes: FrozenWish[]) =>
+    wishes.filter(({ picturePath }) => picturePath !== null);
+  return { wishes: pictured(all), start: pictured(all.slice(0, target.place)).length };
+}
+
+export function PictureViewerScreen({ route }: StaticScreenProps<Target>) {
+  const [{ wishes, start }] = useState(() => albumOf(route.params));
   const gallery = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(start);
   const show = (next: number) => {
@@ -30,6 +46,7 @@ export function PictureViewerScreen({ route }: StaticScreenProps<Album>) {
             <RoundButton
               label="Previous wish"
               icon="arrow-left"
+              repeats
               disabled={index === 0}
               onPress={() => show(index - 1)}
             />
@@ -37,6 +54,7 @@ export function PictureViewerScreen({ route }: StaticScreenProps<Album>) {
             <RoundButton
               label="Next wish"
               icon="arrow-right"
+              repeats
               disabled={index === wishes.length - 1}
               onPress={() => show(index + 1)}
             />
@@ -44,7 +62,7 @@ export function PictureViewerScreen({ route }: StaticScreenProps<Album>) {
         )
       }
     >
-      <GestureArea>
+      <MeasuredArea>
         {({ width, height }) => (
           <Gallery
             ref={gallery}
@@ -61,7 +79,7 @@ export function PictureViewerScreen({ route }: StaticScreenProps<Album>) {
             )}
           />
         )}
-      </GestureArea>
+      </MeasuredArea>
     </PageFrame>
   );
 }

@@ -15,7 +15,12 @@ export function useDraft(postboxId: string, saved: string) {
   const save = useCallback(() => {
     const body = unsaved.current;
     unsaved.current = null;
-    if (body !== null) void attempt(() => saveDraft(postboxId, body));
+    if (body === null) return;
+    void attempt(() => {
+      saveDraft(postboxId, body);
+      // From here the store has the text, and Review may add to it.
+      setTyped(undefined);
+    });
   }, [postboxId]);
 
   useFocusEffect(

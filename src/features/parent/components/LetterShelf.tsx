@@ -1,13 +1,14 @@
-import scenes from "@/assets/art/scenes.json";
-import { Artwork } from "@/src/components/ui/Artwork";
-import { InkText } from "@/src/components/ui/InkText";
-import { OptionCard } from "@/src/components/ui/OptionCard";
-import { Panel } from "@/src/components/ui/Panel";
-import { momentLabel } from "@/src/domain/dateLabels";
-import type { LetterEntry } from "@/src/store/persistence/storageKeys";
+import { Fragment } from "react";
 
-/** A postbox's sealed letters, as one panel for each season. */
-export function renderLetterShelf(letters: LetterEntry[], onOpen: (letterKey: string) => void) {
+import { InkText } from "@/src/components/ui/InkText";
+import { Panel } from "@/src/components/ui/Panel";
+import { exactMomentLabel, momentLabel } from "@/src/domain/dateLabels";
+import type { LetterEntry } from "@/src/store/familyStore";
+
+import { ShelvedLetter } from "./ShelvedLetter";
+
+/** A row for each letter, under its season's heading, so that only those in view are read. */
+export function letterShelfRows(letters: LetterEntry[], onOpen: (letterKey: string) => void) {
   if (letters.length === 0) {
     return [
       <Panel key="none" title="Sealed letters">
@@ -15,20 +16,22 @@ export function renderLetterShelf(letters: LetterEntry[], onOpen: (letterKey: st
       </Panel>,
     ];
   }
-  return [...new Set(letters.map(({ season }) => season))].map((season) => (
-    <Panel key={season} title={`Christmas ${season}`}>
-      {letters
-        .filter((letter) => letter.season === season)
-        .map(({ key, sealedAt }) => (
-          <OptionCard
-            key={key}
-            title="Sealed letter"
-            detail={momentLabel(sealedAt)}
-            tone="berry"
-            picture={<Artwork source={scenes.wax} width={44} />}
-            onPress={() => onOpen(key)}
-          />
-        ))}
-    </Panel>
-  ));
+  const minuteOf = (instant: string) => instant.slice(0, "2027-12-10T18:05".length);
+  return letters.map(({ key, season, sealedAt }, place) => {
+    const sharesMinute = [letters[place - 1], letters[place + 1]].some(
+      (other) => other && minuteOf(other.sealedAt) === minuteOf(sealedAt),
+    );
+    return (
+      <Fragment key={key}>
+        {season !== letters[place - 1]?.season && (
+          <InkText look="strong" role="heading">{`Christmas ${season}`}</InkText>
+        )}
+        <ShelvedLetter
+          letterKey={key}
+          moment={(sharesMinute ? exactMomentLabel : momentLabel)(sealedAt)}
+          onPress={() => onOpen(key)}
+        />
+      </Fragment>
+    );
+  });
 }

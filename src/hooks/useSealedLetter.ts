@@ -1,0 +1,30 @@
+import { useEffect } from "react";
+
+import { useFamily } from "@/src/store/familyStore";
+import { useIsParentMode } from "@/src/store/parentGate";
+import { openKeptLetter, openSealedLetter } from "@/src/store/sealedLetterActions";
+import { attempt } from "@/src/store/toastStore";
+
+import { useKeptLetterKey } from "./useLetters";
+
+/** For a parent. Undefined until it has been read, and null if it cannot be. */
+export function useSealedLetter(letterKey: string) {
+  const isParentMode = useIsParentMode();
+  useEffect(() => {
+    if (isParentMode) void attempt(() => openSealedLetter(letterKey));
+  }, [isParentMode, letterKey]);
+  return useFamily((family) => family.letters[letterKey]);
+}
+
+/** The letter that a child's sealed postbox shows, with its key. Undefined and null as above. */
+export function useKeptLetter(postboxId: string) {
+  const letterKey = useKeptLetterKey(postboxId);
+  const letter = useFamily((family) =>
+    letterKey === undefined ? null : family.letters[letterKey],
+  );
+  useEffect(() => {
+    if (letterKey !== undefined) void attempt(() => openKeptLetter(letterKey));
+  }, [letterKey]);
+  if (letterKey === undefined) return null;
+  return letter && { letterKey, letter };
+}
