@@ -2,6 +2,7 @@
 import { readFileSync } from "node:fs";
 import { resolve } from "node:path";
 
+import { press } from "./finger";
 import { launch } from "./native/launch";
 import { isScroller } from "./native/layout";
 import { isPicture, scrollTo } from "./native/nativeViews";
@@ -54,7 +55,8 @@ export class ReleaseApp {
   describe() {
     const nodes = shownNodes(this.tree);
     const controls = nodes.filter(nameOf).map((node) => `${roleOf(node)}: ${nameOf(node)}`);
-    return [...controls, ...textsIn(nodes)].map((line) => `  ${line.slice(0, 120)}`).join("\n");
+    const listed = (all) => all.map((text) => text.slice(0, 120)).join(" | ");
+    return `${listed(controls)}\n${listed(textsIn(nodes))}`;
   }
 
   all(name, role) {
@@ -112,17 +114,7 @@ export class ReleaseApp {
 
   /** Returns as the finger lifts, before the app has heard of that. */
   async press(view, heldMs = FINGER_DOWN_MS) {
-    const { x, y, width, height } = this.tree.frameOf(view);
-    const place = { locationX: width / 2, locationY: height / 2 };
-    Object.assign(place, { pageX: x + width / 2, pageY: y + height / 2 });
-    const send = (event, isDown) => {
-      const touch = { ...place, identifier: 0, target: view.tag, timestamp: this.loop.uptime };
-      const touches = isDown ? [touch] : [];
-      this.tree.send(view, event, { ...touch, touches, changedTouches: [touch] }, true);
-    };
-    send("topTouchStart", true);
-    await this.wait(heldMs);
-    send("topTouchEnd", false);
+    await press(this.tree, view, heldMs);
     this.lastTouchAt = this.loop.uptime;
   }
 

@@ -1,8 +1,11 @@
 /** The native modules of React Native itself, and of the libraries that are not Expo's. */
 import { boundaryOf, ignore, ignoring } from "./boundary";
 import { FRAME_MS } from "./engine";
+import { gestureHandlerModule } from "./gestureHandler";
 import { SCREEN } from "./layout";
 import { INSETS } from "./nativeViews";
+import { reanimatedModule } from "./reanimated";
+import { workletsModule } from "./worklets";
 import storage from "../../jest/fakes/asyncStorage";
 import { isAndroid, phone } from "../../jest/fakes/phone";
 
@@ -46,7 +49,8 @@ function animated(loop) {
   return new Proxy(methods, { get: (_methods, name) => methods[name] ?? ignore });
 }
 
-export function coreModules({ engine, loop, tree }) {
+export function coreModules(device) {
+  const { engine, loop, tree } = device;
   const boundary = boundaryOf(engine, loop);
   const emit = (event, payload) =>
     loop.post(() => engine.__rctDeviceEventEmitter.emit(event, payload));
@@ -119,14 +123,8 @@ export function coreModules({ engine, loop, tree }) {
     RNSModule: () => ({}),
     RNCSafeAreaContext: () =>
       withConstants({ initialWindowMetrics: { insets: INSETS, frame: { x: 0, y: 0, ...SCREEN } } }),
-    RNGestureHandlerModule: () => {
-      // Making the module is what installs its globals.
-      Object.assign(engine, { _RNGH_MODULE_ID: 0, _setGestureStateAsync: ignore });
-      return {
-        ...ignoring("createGestureHandler attachGestureHandler dropGestureHandler flushOperations"),
-        ...ignoring("setGestureHandlerConfig updateGestureHandlerConfig configureRelations"),
-        installUIRuntimeBindings: () => true,
-      };
-    },
+    RNGestureHandlerModule: () => gestureHandlerModule(device),
+    WorkletsModule: () => workletsModule(device),
+    ReanimatedModule: () => reanimatedModule(device),
   };
 }

@@ -9,7 +9,6 @@ import { EventLoop } from "./eventLoop";
 import { expoGlobal } from "./expoModules";
 import { runNativeViews } from "./nativeViews";
 import { ROOT_TAG, ViewTree } from "./viewTree";
-import { workletModules } from "./worklets";
 import { phone } from "../../jest/fakes/phone";
 
 /** Parsed once: a phone is given bytecode. */
@@ -40,7 +39,7 @@ export function launch(bundle, tolerated = []) {
     RN$registerCallableModule: ignore,
     __nativeComponentRegistry__hasComponent: () => true,
     nativeFabricUIManager: tree.manager(),
-    nativeModuleProxy: madeOnDemand({ ...coreModules(device), ...workletModules(device) }),
+    nativeModuleProxy: madeOnDemand(coreModules(device)),
     expo: expoGlobal(device),
   });
 

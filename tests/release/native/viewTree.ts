@@ -20,6 +20,7 @@ export class ViewTree {
   laidOutRoot = null;
   priority = DEFAULT;
   onCommand = ignore;
+  tellWorklets = ignore;
 
   constructor(loop) {
     this.loop = loop;
@@ -54,6 +55,7 @@ export class ViewTree {
   }
 
   send(view, event, payload = {}, isDiscrete = false) {
+    this.tellWorklets(view, event, payload);
     this.loop.post(() => {
       this.priority = isDiscrete ? DISCRETE : DEFAULT;
       this.handleEvent(view.handle, event, { target: view.tag, ...payload });

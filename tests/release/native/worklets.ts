@@ -1,11 +1,9 @@
 /** The second engine, in which Reanimated and the gesture libraries run their worklets. */
 import vm from "node:vm";
-import STATIC_FLAGS from "react-native-reanimated/src/featureFlags/staticFlags.json";
 
 import { ignore, ignoring } from "./boundary";
 import { FRAME_MS, newEngine } from "./engine";
-
-const UNPACK = Symbol("unpack");
+import { packed, retained, serializers, unpack } from "./serializables";
 
 const scripts = new Map();
 function evaluate(code, engine) {
@@ -13,60 +11,8 @@ function evaluate(code, engine) {
   return scripts.get(code).runInContext(engine);
 }
 
-/** A value on its way between the engines. A primitive travels as itself. */
-const packed = (unpackIn) => ({ __serializableRef: true, [UNPACK]: unpackIn });
-const unpack = (value, engine) => (value?.[UNPACK] ? value[UNPACK](engine) : value);
-
-/** Unpacked once for each engine, so that it keeps its identity there. */
-function retained(unpackIn) {
-  const values = new Map();
-  return packed((engine) => {
-    if (!values.has(engine)) values.set(engine, unpackIn(engine));
-    return values.get(engine);
-  });
-}
-
-function unpackObject(members, engine) {
-  const object = new engine.Object();
-  for (const name of Object.keys(members)) object[name] = unpack(members[name], engine);
-  return object;
-}
-
-function serializers(main, ui) {
-  const same = (value) => value;
-  const keeping = (isRetained) => (isRetained ? retained : packed);
-  const unpackAll = (values, engine) => engine.Array.from(values, (it) => unpack(it, engine));
-  const object = (members, isRetained) =>
-    keeping(isRetained)((engine) => unpackObject(members, engine));
-  return {
-    createSerializableString: same,
-    createSerializableNumber: same,
-    createSerializableBoolean: same,
-    createSerializableHostObject: same,
-    createSerializableUndefined: ignore,
-    createSerializableNull: () => null,
-    createSerializableObject: object,
-    createSerializableLEGACY: (members) => object(members, false),
-    createSerializableArray: (values, isRetained) =>
-      keeping(isRetained)((engine) => unpackAll(values, engine)),
-    createSerializableSet: (values) => packed((it) => new it.Set(unpackAll(values, it))),
-    createSerializableMap: (keys, values) =>
-      packed((it) => new it.Map(keys.map((key, at) => unpackAll([key, values[at]], it)))),
-    createSerializableRegExp: (source, flags) => packed((it) => new it.RegExp(source, flags)),
-    createSerializableError: (name, message, stack) =>
-      packed((it) => Object.assign(new it.Error(message), { name, stack })),
-    createSerializableWorklet: (members) =>
-      retained((engine) => engine.__valueUnpacker(unpackObject(members, engine))),
-    createSerializableNonWorkletFunction(run, name) {
-      const remote = retained((engine) =>
-        engine === main ? run : Object.assign(ui.__remoteFunctionUnpacker(name), remote),
-      );
-      return remote;
-    },
-  };
-}
-
-export function workletModules({ engine: main, loop }) {
+export function workletsModule(device) {
+  const { engine: main, loop } = device;
   let ui;
   const runNow = (worklet) => unpack(unpack(worklet, ui)(), main);
   const runSoon = (worklet, parts) =>
@@ -121,8 +67,8 @@ export function workletModules({ engine: main, loop }) {
     reportFatalErrorOnJS: (message, stack) => loop.faults.push(`${message}\n${stack}`),
   });
 
-  function installWorklets() {
-    ui = newEngine(loop);
+  function install() {
+    ui = device.uiEngine = newEngine(loop);
     main.__workletsModuleProxy = proxy();
     for (const [name, make] of Object.entries(serializers(main, ui))) ui[`_${name}`] = make;
     Object.assign(ui, {
@@ -139,22 +85,5 @@ export function workletModules({ engine: main, loop }) {
     });
   }
 
-  function installReanimated() {
-    Object.assign(ui, ignoring("_updateProps _maybeFlushUIUpdatesQueue _dispatchCommand _measure"));
-    main._REANIMATED_IS_REDUCED_MOTION = false;
-    main.__reanimatedModuleProxy = {
-      ...ignoring("registerEventHandler unregisterEventHandler configureLayoutAnimationBatch"),
-      ...ignoring("setCSSEventHandler setViewStyle markNodeAsRemovable unmarkNodeAsRemovable"),
-      ...ignoring("setShouldAnimateExitingForTag unregisterCSSAnimations unregisterCSSTransition"),
-      getStaticFeatureFlag: (name) => STATIC_FLAGS[name],
-      setDynamicFeatureFlag: ignore,
-      getSettledUpdates: () => [],
-    };
-    return true;
-  }
-
-  return {
-    WorkletsModule: () => ({ installTurboModule: installWorklets, start: ignore }),
-    ReanimatedModule: () => ({ installTurboModule: installReanimated }),
-  };
+  return { installTurboModule: install, start: ignore };
 }

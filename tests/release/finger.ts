@@ -1,0 +1,41 @@
+/** The events that a finger causes, at the place on the screen of what it touches. */
+import { FRAME_MS } from "./native/engine";
+import { PAN, panAround } from "./native/gestureHandler";
+
+const POINTS_A_FRAME = 12;
+
+function touchOn(tree, view) {
+  const { x, y, width, height } = tree.frameOf(view);
+  const [locationX, locationY] = [width / 2, height / 2];
+  const place = { locationX, locationY, pageX: x + locationX, pageY: y + locationY };
+  return (event) => {
+    const touch = { ...place, identifier: 0, target: view.tag, timestamp: tree.loop.uptime };
+    const touches = event === "topTouchStart" ? [touch] : [];
+    tree.send(view, event, { ...touch, touches, changedTouches: [touch] }, true);
+  };
+}
+
+export async function press(tree, view, heldMs) {
+  const send = touchOn(tree, view);
+  send("topTouchStart");
+  await tree.loop.wait(heldMs);
+  send("topTouchEnd");
+}
+
+/** Moves `distance` points down, holds still, and ends as told: lifted, or taken away by a call. */
+export async function drag(tree, view, distance, { heldMs = 100, ending = PAN.ended } = {}) {
+  const [send, pan] = [touchOn(tree, view), panAround(tree, view)];
+  send("topTouchStart");
+  pan(PAN.began, 0);
+  await tree.loop.wait(100);
+  // A native gesture that starts takes the touch from React.
+  send("topTouchCancel");
+  pan(PAN.active, 0);
+  const frames = Math.ceil(Math.abs(distance) / POINTS_A_FRAME);
+  for (let frame = 1; frame <= frames; frame += 1) {
+    pan(PAN.active, (distance * frame) / frames);
+    await tree.loop.wait(FRAME_MS);
+  }
+  await tree.loop.wait(heldMs);
+  pan(ending, distance);
+}
