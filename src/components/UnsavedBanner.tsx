@@ -1,21 +1,16 @@
 import { StyleSheet, View } from "react-native";
 
 import { space, tinted } from "@/constants/theme";
-import { flushWrites, useWriteQueue } from "@/src/store/persistence/writeQueue";
-import { showToast } from "@/src/store/toastStore";
+import { retrySaving, useHasUnsavedChanges } from "@/src/hooks/useUnsavedChanges";
 
 import { ActionButton } from "./ui/ActionButton";
 import { ButtonRow, rowStyles } from "./ui/ButtonRow";
 import { InkText } from "./ui/InkText";
 import { themed } from "./ui/themed";
 
-async function retry() {
-  if (!(await flushWrites())) showToast("Still not saved. This device may be full.");
-}
-
 export function UnsavedBanner() {
   const styles = useStyles();
-  const isStuck = useWriteQueue((queue) => queue.isStuck);
+  const isStuck = useHasUnsavedChanges();
   if (!isStuck) return null;
   return (
     <View style={styles.banner}>
@@ -23,7 +18,13 @@ export function UnsavedBanner() {
         <InkText look="strong" role="alert" aria-live="polite" style={rowStyles.grow}>
           Not saved yet
         </InkText>
-        <ActionButton label="Try again" icon="refresh" tone="berry" outlined onPress={retry} />
+        <ActionButton
+          label="Try again"
+          icon="refresh"
+          tone="berry"
+          outlined
+          onPress={retrySaving}
+        />
       </ButtonRow>
     </View>
   );

@@ -15,21 +15,18 @@ export const sleepsToChristmas = (now: Date) =>
   differenceInCalendarDays(new Date(now.getFullYear(), DECEMBER, 25), now);
 
 /** The year of the Christmas that is coming, or that is today. */
-export const seasonAt = (now: Date) => now.getFullYear() + (sleepsToChristmas(now) < 0 ? 1 : 0);
+export const seasonAt = (now: Date) => now.getFullYear() + (dayOfDecember(now) > 25 ? 1 : 0);
 
 /** 0 outside December. */
 export const dayOfDecember = (now: Date) => (now.getMonth() === DECEMBER ? now.getDate() : 0);
 
-export const canOpenDoor = (door: number, now: Date) =>
-  ADVENT_DAYS.includes(door) && door <= dayOfDecember(now);
-
 export const msUntilMidnight = (now: Date) =>
   new Date(now.getFullYear(), now.getMonth(), now.getDate() + 1).getTime() - now.getTime();
 
-/** A family that has not started the next Christmas yet is still reminded in the coming one. */
-export function reminderDates(mode: ReminderMode, season: number, now: Date) {
+/** For the coming December, whatever season the family is in. */
+export function reminderDates(mode: ReminderMode, now: Date) {
   if (mode === "off") return [];
-  const year = Math.max(season, seasonAt(now));
+  const year = seasonAt(now);
   return ADVENT_DAYS.map((day) => new Date(year, DECEMBER, day, REMINDER_HOUR)).filter(
     (date) => date > now && (mode === "daily" || date.getDay() === SUNDAY),
   );

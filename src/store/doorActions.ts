@@ -1,6 +1,6 @@
-import { canOpenDoor } from "@/src/domain/christmasDates";
 import type { DoorProgress } from "@/src/domain/records";
 import { Refusal } from "@/src/domain/refusal";
+import { doorState } from "@/src/domain/seasons";
 import { now } from "@/src/services/clockService";
 
 import {
@@ -15,13 +15,13 @@ import { saveRecords } from "./persistence/storedRecords";
 
 export const SEAL_FIRST_MESSAGE = "Seal your letter first";
 
-/** False for a door whose day has not come. One opened before stays readable all year. */
+/** False for a door whose day has not come. */
 export function openDoor(postboxId: string, door: number) {
   const postbox = existingPostbox(postboxId);
   if (!hasSealedThisSeason(useFamily.getState(), postbox)) throw new Refusal(SEAL_FIRST_MESSAGE);
   const before = openedContents(postboxId).openedDoors;
-  if (before.includes(door)) return true;
-  if (!canOpenDoor(door, now())) return false;
+  const state = doorState(door, postbox.season, before, now());
+  if (state !== "ready") return state === "opened";
 
   const openedDoors = [...before, door];
   const progress: DoorProgress = { postboxId, season: postbox.season, openedDoors };

@@ -23,8 +23,10 @@ type Family = {
   postboxes: Postbox[];
   /** Read when a postbox is first opened, so that launch does not grow with the family. */
   contents: Record<string, PostboxContents>;
-  /** Every sealed letter, newest first, known from its key alone. */
+  /** Every sealed letter on disk, newest first, known from its key alone. */
   letterIndex: LetterEntry[];
+  /** Sealed letters that are still waiting for the disk, newest first. */
+  unsavedLetters: LetterEntry[];
   /** Read when a parent opens one. `null` is a letter that could not be read. */
   letters: Record<string, SealedLetter | null>;
   interruptedWish: InterruptedWish | null;
@@ -46,6 +48,7 @@ export const useFamily = create<Family>(() => ({
   postboxes: [],
   contents: {},
   letterIndex: [],
+  unsavedLetters: [],
   letters: {},
   interruptedWish: null,
   interruptedPostbox: null,
@@ -54,13 +57,25 @@ export const useFamily = create<Family>(() => ({
 export const findPostbox = (family: Family, postboxId: string | undefined) =>
   family.postboxes.find(({ id }) => id === postboxId);
 
+export const lettersOf = (family: Family, postboxId: string) =>
+  family.letterIndex.filter((entry) => entry.postboxId === postboxId);
+
+export const isSeasonsLetter = (
+  entry: LetterEntry,
+  { id, season }: Pick<Postbox, "id" | "season">,
+) => entry.postboxId === id && entry.season === season;
+
+/** The letter that a postbox sealed most recently in its season. */
+export const keptLetterOf = (family: Family, postbox: Pick<Postbox, "id" | "season">) =>
+  family.letterIndex.find((entry) => isSeasonsLetter(entry, postbox));
+
+export const isSealOnDisk = (family: Family, postbox: Postbox) =>
+  postbox.status === "sealed" &&
+  !family.unsavedLetters.some((entry) => isSeasonsLetter(entry, postbox));
+
 /** Countdown and Calendar stay open after Unlock List. */
-export function hasSealedThisSeason(family: Family, { id, season, status }: Postbox) {
-  return (
-    status === "sealed" ||
-    family.letterIndex.some((entry) => entry.postboxId === id && entry.season === season)
-  );
-}
+export const hasSealedThisSeason = (family: Family, postbox: Postbox) =>
+  isSealOnDisk(family, postbox) || keptLetterOf(family, postbox) !== undefined;
 
 export function existingPostbox(postboxId: string) {
   const postbox = findPostbox(useFamily.getState(), postboxId);

@@ -2,11 +2,12 @@
 import { onForeground } from "@/src/services/appStateService";
 
 import { isParentModeStillOpen } from "./parentGate";
-import { flushWrites, useWriteQueue } from "./persistence/writeQueue";
+import { useWaitingChanges } from "./persistence/waitingChanges";
+import { flushWrites } from "./persistence/writeQueue";
 import { tidyScratchFiles } from "./pictureActions";
 import { deleteReleasedPictures, sweepPictures } from "./pictureCleanup";
 import { rescheduleReminders } from "./reminderActions";
-import { refreshToday, stopWatchingMidnight } from "./todayStore";
+import { onNewDay, refreshToday, stopWatchingMidnight } from "./todayStore";
 
 // Long enough for a child's first taps to go ahead of it.
 const TIDY_AFTER_MS = 3_000;
@@ -28,12 +29,15 @@ export function startHousekeeping() {
   refreshToday();
   const tidying = setTimeout(tidyAfterLaunch, TIDY_AFTER_MS);
   const stopCatchingUp = onForeground(catchUp);
-  const stopWatchingWrites = useWriteQueue.subscribe((queue, before) => {
+  // Left open into 26 December, the app has next year's reminders to set.
+  const stopWatchingDays = onNewDay(() => void rescheduleReminders());
+  const stopWatchingWrites = useWaitingChanges.subscribe((queue, before) => {
     if (before.isStuck && !queue.isStuck) void deleteReleasedPictures();
   });
   return () => {
     clearTimeout(tidying);
     stopWatchingMidnight();
+    stopWatchingDays();
     stopCatchingUp();
     stopWatchingWrites();
   };

@@ -5,21 +5,26 @@ import type { Postbox } from "@/src/domain/records";
 import { now } from "@/src/services/clockService";
 import { listStoredKeys } from "@/src/services/storageService";
 
-import { findPostbox, freshSettings, useFamily } from "./familyStore";
+import { finishErasing } from "./familyDeletion";
+import { freshSettings, useFamily } from "./familyStore";
 import * as decoding from "./persistence/decoding";
 import * as keys from "./persistence/storageKeys";
 import * as records from "./persistence/storedRecords";
 import { holdPicture } from "./pictureCleanup";
+import { closeDeletion } from "./postboxDeletion";
 import { rebuildLostRecords } from "./rebuildLostRecords";
 import { showToast } from "./toastStore";
 
 /** The version is in two keys, so that damage to one does not hide a newer format. */
-async function storedVersion() {
-  const [own, settings] = await Promise.all(
-    [keys.VERSION_KEY, keys.SETTINGS_KEY].map(records.readFromDisk),
-  );
+const VERSION_KEYS = [keys.VERSION_KEY, keys.SETTINGS_KEY];
+
+/** Undefined if what could not be read may be from a newer version. */
+function versionIn(texts: (string | null)[], listed: string[]) {
+  const [own, settings] = texts;
   const inSettings = /"schemaVersion":\s*(\d+)/.exec(settings ?? "")?.[1];
-  return Math.max(Number(own) || 0, Number(inSettings) || 0);
+  const version = Math.max(Number(own) || 0, Number(inSettings) || 0);
+  const hasFailed = VERSION_KEYS.some((key, at) => texts[at] === null && listed.includes(key));
+  return version === 0 && hasFailed ? undefined : version;
 }
 
 const decodeVersion = (json: unknown) => ({
@@ -27,37 +32,36 @@ const decodeVersion = (json: unknown) => ({
   isWhole: json === SCHEMA_VERSION,
 });
 
-async function finishCutOffChange() {
-  const change = await records.loadRecord(
-    keys.JOURNAL_KEY,
-    decoding.decodeJournal,
-    "The last change",
-  );
-  if (change) {
-    records.resetStoredKeys(records.storedKeys().filter((key) => key !== keys.JOURNAL_KEY));
-    void records.commitChange({ ...change, isInJournal: true });
-  } else if (records.isUnreadable(keys.JOURNAL_KEY)) {
+const postboxesWithKeys = () => new Set(records.storedKeys().map(keys.ownerOf));
+
+/** Resolves to false while the family cannot be shown, because a change may be half made. */
+async function finishCutOffChange(isSecondTry: boolean) {
+  const key = keys.JOURNAL_KEY;
+  const text = (await records.readFromDisk(key)) ?? (await records.readFromDisk(key));
+  if (text === null) {
+    if (!isSecondTry) return false;
     // It was never reported as saved, and finishing it on a later day would undo newer changes.
-    void records.saveRecords({ [keys.JOURNAL_KEY]: null });
-    showToast("The last change before the app closed could not be finished.");
+    void records.saveRecords({ [key]: null });
+    showToast("The last change before the app closed could not be read, so it was not finished.");
+    return true;
   }
+  const change = records.recordFrom(key, text, decoding.decodeJournal, "The last change");
+  if (!change) return true;
+  // A postbox can be deleted on a full disk, ahead of a change that would bring it back.
+  const living = records.isStored(keys.VERSION_KEY)
+    ? undefined
+    : postboxesWithKeys().add(undefined);
+  const writes = change.writes.filter((write) => living?.has(keys.ownerOf(write.key)) ?? true);
+  records.resumeChange({ ...change, writes });
+  return true;
 }
 
-async function readFamily() {
-  if (records.storedKeys().length === 0) {
-    return { settings: freshSettings(seasonAt(now())), postboxes: [], interruptedWish: null };
-  }
-  const [, settings, postboxes, interruptedWish] = await Promise.all([
-    records.loadRecord(keys.VERSION_KEY, decodeVersion, "The app's version note"),
-    records.loadRecord(keys.SETTINGS_KEY, decoding.decodeSettings, "The app's settings"),
-    records.loadRecord(keys.POSTBOXES_KEY, decoding.decodePostboxes, "The list of postboxes"),
-    records.loadRecord(
-      keys.INTERRUPTED_WISH_KEY,
-      decoding.decodeInterruptedWish,
-      "An unfinished wish",
-    ),
-  ]);
-  return { ...(await rebuildLostRecords(settings, postboxes)), interruptedWish };
+async function takeInterruptedWish(postboxes: Postbox[]) {
+  const key = keys.INTERRUPTED_WISH_KEY;
+  const wish = await records.loadRecord(key, decoding.decodeInterruptedWish, "An unfinished wish");
+  if (postboxes.find(({ id }) => id === wish?.postboxId)?.status === "writing") return wish;
+  if (records.isStored(key)) void records.saveRecords({ [key]: null });
+  return null;
 }
 
 /** Offered once: a parent who does not unlock is not asked again at every launch. */
@@ -75,27 +79,52 @@ async function takeInterruptedPostbox(postboxes: Postbox[]) {
   return form;
 }
 
+async function readFamily() {
+  if (records.storedKeys().every((key) => key === keys.VERSION_KEY)) {
+    if (records.isStored(keys.VERSION_KEY)) await finishErasing().catch(() => undefined);
+    return { settings: freshSettings(seasonAt(now())), postboxes: [] };
+  }
+  const [, settings, listed] = await Promise.all([
+    records.loadRecord(keys.VERSION_KEY, decodeVersion, "The app's version note"),
+    records.loadRecord(keys.SETTINGS_KEY, decoding.decodeSettings, "The app's settings"),
+    records.loadRecord(keys.POSTBOXES_KEY, decoding.decodePostboxes, "The list of postboxes"),
+  ]);
+  const owners = postboxesWithKeys();
+  const isDeleting = !records.isStored(keys.VERSION_KEY);
+  const living = (listed ?? []).filter(({ id }) => !isDeleting || owners.has(id));
+  const lost = [...owners].flatMap((owner) =>
+    !owner || living.some(({ id }) => id === owner) ? [] : owner,
+  );
+  const family =
+    settings && lost.length === 0
+      ? { settings, postboxes: living }
+      : await rebuildLostRecords(settings, living, lost);
+  if (isDeleting && !records.isUnreadable(keys.POSTBOXES_KEY)) closeDeletion(family.postboxes);
+  return family;
+}
+
 export async function openFamily() {
+  const isSecondTry = useFamily.getState().phase === "unavailable";
   useFamily.setState({ phase: "opening" });
-  try {
-    const [listed, version] = await Promise.all([listStoredKeys(), storedVersion()]);
-    if (version > SCHEMA_VERSION) return useFamily.setState({ phase: "madeByNewerApp" });
-    records.resetStoredKeys(listed);
-  } catch {
+  const [listed, ...versionTexts] = await Promise.all([
+    listStoredKeys().catch(() => null),
+    ...VERSION_KEYS.map(records.readFromDisk),
+  ]);
+  const version = listed ? versionIn(versionTexts, listed) : undefined;
+  if (!listed || version === undefined) return useFamily.setState({ phase: "unavailable" });
+  if (version > SCHEMA_VERSION) return useFamily.setState({ phase: "madeByNewerApp" });
+
+  records.resetStoredKeys(listed);
+  if (records.isStored(keys.JOURNAL_KEY) && !(await finishCutOffChange(isSecondTry))) {
     return useFamily.setState({ phase: "unavailable" });
   }
-
-  await finishCutOffChange();
-  const family = { ...useFamily.getState(), ...(await readFamily()) };
-  const canResume = findPostbox(family, family.interruptedWish?.postboxId)?.status === "writing";
-  if (!canResume && records.isStored(keys.INTERRUPTED_WISH_KEY)) {
-    void records.saveRecords({ [keys.INTERRUPTED_WISH_KEY]: null });
-  }
+  const { settings, postboxes } = await readFamily();
   useFamily.setState({
-    ...family,
-    interruptedPostbox: await takeInterruptedPostbox(family.postboxes),
-    phase: "ready",
+    settings,
+    postboxes,
+    interruptedWish: await takeInterruptedWish(postboxes),
+    interruptedPostbox: await takeInterruptedPostbox(postboxes),
     letterIndex: keys.letterIndexOf(records.storedKeys()),
-    interruptedWish: canResume ? family.interruptedWish : null,
+    phase: "ready",
   });
 }

@@ -1,26 +1,26 @@
-import { letterProblem, refuseIf } from "@/src/domain/inputRules";
+import { refuseIf } from "@/src/domain/inputRules";
+import { finishedLetter, sealProblem } from "@/src/domain/letterText";
 import { TEXT_LIMITS } from "@/src/domain/limits";
-import type { FrozenWish, LetterDraft, SealedLetter, Wish } from "@/src/domain/records";
+import type { LetterDraft, Postbox, SealedLetter } from "@/src/domain/records";
 import { Refusal } from "@/src/domain/refusal";
-import {
-  isTooBigToStore,
-  lengthProblem,
-  tidyParagraphs,
-  withoutPlaceholders,
-} from "@/src/domain/text";
+import { frozen, isSeasonOver, seasonAfter } from "@/src/domain/seasons";
+import { isTooBigToStore, lengthProblem, withoutPlaceholders } from "@/src/domain/text";
 import { now } from "@/src/services/clockService";
 import { newId } from "@/src/services/idService";
 
 import {
   editableContents,
   existingPostbox,
+  isSeasonsLetter,
+  keptLetterOf,
   postboxesWith,
   updateContents,
   useFamily,
 } from "./familyStore";
 import { askForParent, lockParentMode } from "./parentGate";
 import * as keys from "./persistence/storageKeys";
-import { refuseIfUnreadable, saveRecords, storedKeys } from "./persistence/storedRecords";
+import { refuseIfUnreadable, saveRecords } from "./persistence/storedRecords";
+import { refreshToday } from "./todayStore";
 
 /** A draft past the limit is kept too; it only cannot be sealed. */
 export function saveDraft(postboxId: string, typed: string) {
@@ -35,39 +35,68 @@ export function saveDraft(postboxId: string, typed: string) {
   updateContents(postboxId, { draft: body });
 }
 
-const frozen = ({ title, note, favourite, link, picturePath }: Wish): FrozenWish => ({
-  title,
-  note,
-  favourite,
-  link,
-  picturePath,
-});
+function refuseIfSeasonOver(postboxId: string, at: Date) {
+  const { season } = existingPostbox(postboxId);
+  if (!isSeasonOver(season, at)) return;
+  // The screen may not know yet, and has the offer to show.
+  refreshToday();
+  throw new Refusal(
+    `Christmas ${season} is over. Start Christmas ${seasonAfter(season, at)}, then seal this letter.`,
+  );
+}
 
-/** Resolves to whether a parent agreed. The letter is on disk once no write is waiting. */
+function listAsKept(key: string) {
+  const { letterIndex, unsavedLetters } = useFamily.getState();
+  const entry = unsavedLetters.find((it) => it.key === key);
+  // Its postbox may have been deleted while it waited.
+  if (!entry) return;
+  const others = letterIndex.filter((it) => it.key !== key);
+  const newer = others.filter((it) => keys.newestFirst(it, entry) < 0).length;
+  useFamily.setState({
+    letterIndex: [...others.slice(0, newer), entry, ...others.slice(newer)],
+    unsavedLetters: unsavedLetters.filter((it) => it !== entry),
+  });
+}
+
+function keepLetter(postbox: Postbox, letter: SealedLetter) {
+  const family = useFamily.getState();
+  const previous =
+    family.unsavedLetters.find((entry) => isSeasonsLetter(entry, postbox)) ??
+    keptLetterOf(family, postbox);
+  const key = keys.letterKey(letter, previous);
+  const postboxes = postboxesWith(postbox.id, { status: "sealed" });
+  void saveRecords({ [key]: letter, [keys.POSTBOXES_KEY]: postboxes }, () => listAsKept(key));
+  useFamily.setState({
+    postboxes,
+    unsavedLetters: [...keys.letterIndexOf([key]), ...family.unsavedLetters],
+  });
+}
+
+/** Resolves to whether a parent agreed. `isSealOnDisk` says when the letter is kept. */
 export async function sealLetter(postboxId: string) {
   const reviewed = editableContents(postboxId);
   refuseIfUnreadable(keys.wishesKey(postboxId), keys.draftKey(postboxId), keys.POSTBOXES_KEY);
-  refuseIf(letterProblem(reviewed.draft));
+  refuseIf(sealProblem(reviewed.draft));
+  refuseIfSeasonOver(postboxId, now());
   if (!(await askForParent("Seal this letter"))) return false;
 
   const { draft, wishes } = editableContents(postboxId);
   if (draft !== reviewed.draft || wishes !== reviewed.wishes) {
     throw new Refusal("Something changed just now. Read it once more, then seal it.");
   }
-  const { nickname, season } = existingPostbox(postboxId);
-  const letter: SealedLetter = {
+  const sealedAt = now();
+  refuseIfSeasonOver(postboxId, sealedAt);
+  const postbox = existingPostbox(postboxId);
+  keepLetter(postbox, {
     id: newId(),
     postboxId,
-    nickname,
-    season,
-    body: tidyParagraphs(draft),
+    nickname: postbox.nickname,
+    season: postbox.season,
+    body: finishedLetter(draft),
     wishSnapshot: wishes.map(frozen),
-    sealedAt: now().toISOString(),
+    sealedAt: sealedAt.toISOString(),
     emailLog: [],
-  };
-  const postboxes = postboxesWith(postboxId, { status: "sealed" });
-  void saveRecords({ [keys.letterKey(letter)]: letter, [keys.POSTBOXES_KEY]: postboxes });
-  useFamily.setState({ postboxes, letterIndex: keys.letterIndexOf(storedKeys()) });
+  });
   // The child holds the device next.
   lockParentMode();
   return true;

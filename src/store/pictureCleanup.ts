@@ -1,104 +1,122 @@
 /** Deletes a picture once nothing on disk, waiting for the disk or in an editor refers to it. */
-import { create } from "zustand";
+import pLimit from "p-limit";
 
-import {
-  isPictureFile,
-  picturesInFolder,
-  picturesMentionedIn,
-  withThumbnails,
-} from "@/src/domain/pictureNames";
+import { isPictureFile, picturesMentionedIn } from "@/src/domain/pictureNames";
 import type { Postbox } from "@/src/domain/records";
-import { deletePictureFiles, listPictureFiles } from "@/src/services/pictureFileService";
 
 import { isStorageIntact } from "./persistence/intactStorage";
-import { JOURNAL_KEY, ownerOf } from "./persistence/storageKeys";
-import { readFromDisk, readLatest, storedKeys } from "./persistence/storedRecords";
-import { flushWrites, useWriteQueue } from "./persistence/writeQueue";
+import {
+  canMentionPictures,
+  isKeptFor,
+  isSetAside,
+  keptForKey,
+  ownerOf,
+} from "./persistence/storageKeys";
+import {
+  isStored,
+  readFromDisk,
+  readLatest,
+  saveRecords,
+  storedKeys,
+} from "./persistence/storedRecords";
+import {
+  discardPictures,
+  forgetStubbornPictures,
+  storedPictures,
+} from "./persistence/unwantedPictures";
+import { useWaitingChanges } from "./persistence/waitingChanges";
+import { flushWrites } from "./persistence/writeQueue";
 
-type Cleanup = {
-  /** Pictures that an open editor has and no record does yet. */
-  held: string[];
-  /** Pictures that lost a reference, each with the postbox to look for others in. */
-  released: { picture: string; postboxId: string | null }[];
-  working: Promise<void>;
-};
+/** Pictures that an open editor has and no record does yet. */
+const held = new Set<string>();
+/** Pictures that lost a reference, each with the postbox to look for others in. */
+const released = new Set<{ picture: string; postboxId: string | null }>();
 
-export const usePictureCleanup = create<Cleanup>(() => ({
-  held: [],
-  released: [],
-  working: Promise.resolve(),
-}));
+const oneAtATime = pLimit(1);
+
+const notHeld = (pictures: string[]) => pictures.filter((picture) => !held.has(picture));
 
 /** Of `pictures`, those that no key in scope mentions; undefined while that cannot be known. */
 async function unreferenced(pictures: string[], isInScope: (key: string) => boolean) {
   for (;;) {
     if (!(await flushWrites())) return undefined;
-    const { revision } = useWriteQueue.getState();
+    const { revision, waiting } = useWaitingChanges.getState();
+    if (waiting.length > 0) continue;
     const left = new Set(pictures);
-    for (const key of storedKeys().filter((it) => it !== JOURNAL_KEY && isInScope(it))) {
+    for (const key of storedKeys().filter((it) => isInScope(it) && canMentionPictures(it))) {
       const text = left.size > 0 ? await readFromDisk(key) : "";
       if (text === null) return undefined;
       for (const picture of picturesMentionedIn(text)) left.delete(picture);
     }
     // A reference may have moved between keys during the reading.
-    if (revision !== useWriteQueue.getState().revision) continue;
-    return [...left].filter((picture) => !usePictureCleanup.getState().held.includes(picture));
+    if (revision === useWaitingChanges.getState().revision) return notHeld([...left]);
   }
 }
 
 async function deleteReleased() {
-  const { released } = usePictureCleanup.getState();
-  if (released.length === 0) return;
-  const owners = released.map(({ postboxId }) => postboxId);
+  const entries = [...released];
+  if (entries.length === 0) return discardPictures([]);
+  const owners = new Set([undefined, ...entries.map(({ postboxId }) => postboxId)]);
   const unused = await unreferenced(
-    released.map(({ picture }) => picture),
-    (key) => ownerOf(key) === undefined || owners.includes(ownerOf(key) ?? null),
+    entries.map(({ picture }) => picture),
+    (key) => owners.has(ownerOf(key)),
   );
   if (!unused) return;
-  if (unused.length > 0) await deletePictureFiles(withThumbnails(unused));
-  usePictureCleanup.setState((state) => ({
-    released: state.released.filter((entry) => !released.includes(entry)),
-  }));
+  for (const entry of entries) released.delete(entry);
+  await discardPictures(unused);
 }
 
 async function sweep() {
-  const unused = await unreferenced(picturesInFolder(await listPictureFiles()), () => true);
+  const unused = await unreferenced(await storedPictures(), () => true);
+  if (!unused) return;
+  // Damaged text could have mentioned any of these, but no picture that is imported later.
+  const newCopies = storedKeys().filter(
+    (key) => isSetAside(key) && canMentionPictures(key) && !isStored(keptForKey(key)),
+  );
+  for (const key of newCopies) void saveRecords({ [keptForKey(key)]: unused });
+  if (newCopies.length > 0 || unused.length === 0) return;
+
   // Checking every record is slow, and needed only when there is something to delete.
-  if (unused?.length && (await isStorageIntact())) await deletePictureFiles(withThumbnails(unused));
+  const { revision } = useWaitingChanges.getState();
+  const isIntact = await isStorageIntact();
+  // A repair made during the check would have hidden the damage from it.
+  if (revision !== useWaitingChanges.getState().revision) return sweep();
+  if (isIntact) await discardPictures(notHeld(unused));
 }
 
-function inBackground(work: () => Promise<void>) {
-  // A file that would not go is tried again at the next release, foreground or launch.
-  const working = usePictureCleanup
-    .getState()
-    .working.then(work)
-    .catch(() => undefined);
-  usePictureCleanup.setState({ working });
-  return working;
-}
+export const deleteReleasedPictures = () => oneAtATime(deleteReleased);
 
-export const deleteReleasedPictures = () => inBackground(deleteReleased);
+/** Removes what an import or a deletion left behind. If the folder will not list, next time. */
+export const sweepPictures = () => oneAtATime(sweep).catch(() => undefined);
 
-/** After launch: removes what an import or a deletion left behind when it was cut off. */
-export const sweepPictures = () => inBackground(sweep);
-
-export const holdPicture = (picture: string) =>
-  usePictureCleanup.setState(({ held }) => ({ held: [...held, picture] }));
+export const holdPicture = (picture: string) => void held.add(picture);
 
 /** `postboxId` is null for a picture that no postbox's wishes or letters can have. */
 export function releasePictures(paths: (string | null)[], postboxId: string | null) {
   const pictures = paths.filter(isPictureFile);
   if (pictures.length === 0) return;
-  usePictureCleanup.setState(({ held, released }) => ({
-    held: held.filter((picture) => !pictures.includes(picture)),
-    released: [...released, ...pictures.map((picture) => ({ picture, postboxId }))],
-  }));
+  for (const picture of pictures) {
+    held.delete(picture);
+    released.add({ picture, postboxId });
+  }
   void deleteReleasedPictures();
 }
 
+/** For when every picture is about to go. */
+export function forgetPictures() {
+  held.clear();
+  released.clear();
+  forgetStubbornPictures();
+}
+
 export async function picturesOwnedBy({ id, photoPath }: Postbox) {
-  const ownKeys = storedKeys().filter((key) => ownerOf(key) === id);
-  const texts = await Promise.all(ownKeys.map(readLatest));
+  const keys = storedKeys().filter((key) => ownerOf(key) === id && canMentionPictures(key));
+  const texts = await Promise.all(keys.filter((key) => !isKeptFor(key)).map(readLatest));
   const mentioned = texts.flatMap((text) => picturesMentionedIn(text ?? ""));
-  return [...new Set([photoPath, ...mentioned])].filter(isPictureFile);
+  const dropped = [...released].flatMap((entry) => (entry.postboxId === id ? entry.picture : []));
+  return {
+    pictures: [...new Set([photoPath, ...mentioned, ...dropped])].filter(isPictureFile),
+    // A record that is unreadable or cut short could mention more.
+    areAllKnown: texts.every((text) => text?.endsWith("]") || text?.endsWith("]}")),
+  };
 }

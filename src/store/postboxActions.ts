@@ -1,19 +1,14 @@
-import type { AvatarId } from "@/src/domain/avatars";
 import { fullFamilyProblem, nicknameProblem, refuseIf } from "@/src/domain/inputRules";
-import type { Postbox } from "@/src/domain/records";
-import { Refusal } from "@/src/domain/refusal";
-import { isSameNickname, tidyLine } from "@/src/domain/text";
+import type { Postbox, PostboxFields } from "@/src/domain/records";
+import { tidyLine } from "@/src/domain/text";
 import { now } from "@/src/services/clockService";
 import { newPostboxId } from "@/src/services/idService";
 
 import { EMPTY_CONTENTS, existingPostbox, postboxesWith, useFamily } from "./familyStore";
-import { askParentAgain, requireParent } from "./parentGate";
-import { ownerOf, POSTBOXES_KEY, wishesKey } from "./persistence/storageKeys";
-import { saveRecords, storedKeys } from "./persistence/storedRecords";
-import { picturesOwnedBy, releasePictures } from "./pictureCleanup";
-
-/** A photo, when there is one, is used in place of the avatar. */
-type PostboxFields = { nickname: string; avatarId: AvatarId; photoPath: string | null };
+import { requireParent } from "./parentGate";
+import { POSTBOXES_KEY, wishesKey } from "./persistence/storageKeys";
+import { saveRecords } from "./persistence/storedRecords";
+import { releasePictures } from "./pictureCleanup";
 
 export const nicknamesBesides = (postboxId: string | undefined) =>
   useFamily.getState().postboxes.flatMap(({ id, nickname }) => (id === postboxId ? [] : nickname));
@@ -59,29 +54,4 @@ export function editPostbox(postboxId: string, fields: PostboxFields) {
 export function unlockList(postboxId: string) {
   requireParent();
   savePostboxes(postboxesWith(existingPostbox(postboxId).id, { status: "writing" }));
-}
-
-const without = <Value>(record: Record<string, Value>, isGone: (key: string) => boolean) =>
-  Object.fromEntries(Object.entries(record).filter(([key]) => !isGone(key)));
-
-export async function deletePostbox(postboxId: string, typedNickname: string) {
-  const { nickname } = existingPostbox(postboxId);
-  if (!isSameNickname(nickname, typedNickname)) {
-    throw new Refusal(`Type ${nickname} to delete this postbox.`);
-  }
-  if (!(await askParentAgain("Delete this postbox"))) return false;
-
-  const pictures = await picturesOwnedBy(existingPostbox(postboxId));
-  const family = useFamily.getState();
-  const isOwn = (key: string) => ownerOf(key) === postboxId;
-  const postboxes = family.postboxes.filter(({ id }) => id !== postboxId);
-  const removals = storedKeys().flatMap((key) => (isOwn(key) ? [[key, null] as const] : []));
-  void saveRecords({ ...Object.fromEntries(removals), [POSTBOXES_KEY]: postboxes }, pictures);
-  useFamily.setState({
-    postboxes,
-    contents: without(family.contents, (id) => id === postboxId),
-    letters: without(family.letters, isOwn),
-    letterIndex: family.letterIndex.filter(({ key }) => !isOwn(key)),
-  });
-  return true;
 }

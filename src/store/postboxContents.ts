@@ -1,13 +1,12 @@
 /** Reads a postbox's wishes, draft and doors when it is first opened. */
-import { create } from "zustand";
-
 import { findPostbox, useFamily, type PostboxContents } from "./familyStore";
 import { decodeDoors, decodeDraft, decodeWishes } from "./persistence/decoding";
 import { doorsKey, draftKey, wishesKey } from "./persistence/storageKeys";
 import * as records from "./persistence/storedRecords";
 import { showToast } from "./toastStore";
 
-export const usePostboxReads = create<Record<string, Promise<void> | null>>(() => ({}));
+/** The reads in progress, by postbox. */
+const reads = new Map<string, Promise<void>>();
 
 async function readWishes(postboxId: string) {
   const key = wishesKey(postboxId);
@@ -48,8 +47,7 @@ async function readContents(postboxId: string) {
 export function openPostbox(postboxId: string) {
   if (!findPostbox(useFamily.getState(), postboxId)) return Promise.resolve();
   const reading =
-    usePostboxReads.getState()[postboxId] ??
-    readContents(postboxId).finally(() => usePostboxReads.setState({ [postboxId]: null }));
-  usePostboxReads.setState({ [postboxId]: reading });
+    reads.get(postboxId) ?? readContents(postboxId).finally(() => reads.delete(postboxId));
+  reads.set(postboxId, reading);
   return reading;
 }

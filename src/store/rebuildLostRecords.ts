@@ -2,10 +2,11 @@
 import { DEFAULT_AVATAR } from "@/src/domain/avatars";
 import { seasonAt } from "@/src/domain/christmasDates";
 import type { Postbox, Settings } from "@/src/domain/records";
+import { isAsSealed } from "@/src/domain/seasons";
 import { now } from "@/src/services/clockService";
 
 import { freshSettings } from "./familyStore";
-import { decodeLetter } from "./persistence/decoding";
+import { decodeDraft, decodeLetter, decodeWishes } from "./persistence/decoding";
 import * as keys from "./persistence/storageKeys";
 import * as records from "./persistence/storedRecords";
 import { showToast } from "./toastStore";
@@ -25,7 +26,13 @@ function rebuildSettings(postboxes: Postbox[]) {
 
 async function rebuildPostbox(id: string, season: number, others: Postbox[]): Promise<Postbox> {
   const newest = keys.letterIndexOf(records.storedKeys()).find((entry) => entry.postboxId === id);
-  const letter = newest && (await records.loadRecord(newest.key, decodeLetter, "A sealed letter"));
+  const [letter, draft, wishes] = await Promise.all([
+    newest && records.peekRecord(newest.key, decodeLetter),
+    records.peekRecord(keys.draftKey(id), decodeDraft),
+    records.peekRecord(keys.wishesKey(id), decodeWishes),
+  ]);
+  // A list or letter that has changed since its seal had been unlocked.
+  const isSealed = letter?.season === season && isAsSealed(letter, draft?.body ?? "", wishes ?? []);
   const isFree = (nickname: string) => others.every((box) => box.nickname !== nickname);
   const numbered = [...others, null].map((_, index) => `Postbox ${index + 1}`);
   return {
@@ -35,18 +42,21 @@ async function rebuildPostbox(id: string, season: number, others: Postbox[]): Pr
     avatarId: DEFAULT_AVATAR,
     photoPath: null,
     createdAt: now().toISOString(),
-    status: newest?.season === season ? "sealed" : "writing",
+    status: isSealed ? "sealed" : "writing",
     season,
   };
 }
 
-export async function rebuildLostRecords(found: Settings | null, listed: Postbox[] | null) {
-  const postboxes = [...(listed ?? [])];
+/** `lost` are the ids of postboxes that have keys and are not listed. */
+export async function rebuildLostRecords(
+  found: Settings | null,
+  listed: Postbox[],
+  lost: string[],
+) {
+  const postboxes = [...listed];
   const settings = found ?? rebuildSettings(postboxes);
 
   // Without its postbox, a child's letters would be kept but out of reach.
-  const owners = new Set(records.storedKeys().flatMap((key) => keys.ownerOf(key) ?? []));
-  const lost = [...owners].filter((id) => postboxes.every((box) => box.id !== id));
   for (const id of lost)
     postboxes.push(await rebuildPostbox(id, settings.currentSeason, postboxes));
 

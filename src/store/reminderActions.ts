@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import { create } from "zustand";
 
 import { reminderDates, sleepsToChristmas } from "@/src/domain/christmasDates";
@@ -12,7 +13,7 @@ import { SETTINGS_KEY } from "./persistence/storageKeys";
 import { isUnreadable, saveRecords } from "./persistence/storedRecords";
 import { showToast } from "./toastStore";
 
-export const useReminders = create(() => ({ isDenied: false, scheduling: Promise.resolve() }));
+export const useReminders = create(() => ({ isDenied: false }));
 
 // iOS rejects a date that passes while the others are being scheduled.
 const LEAD_MS = 5_000;
@@ -23,26 +24,31 @@ const reminderFor = (date: Date) => ({
   body: `Door ${date.getDate()} of the Advent calendar is ready to open.`,
 });
 
+/** Resolves to whether reminders are chosen and refused. */
+export async function checkReminderPermission() {
+  const { reminderMode } = useFamily.getState().settings;
+  const isDenied = reminderMode !== "off" && !(await reminders.remindersAllowed());
+  useReminders.setState({ isDenied });
+  return isDenied;
+}
+
 async function replaceReminders() {
   // The parent's choice is unknown, so whatever is scheduled stays.
   if (isUnreadable(SETTINGS_KEY)) return;
-  const { reminderMode, currentSeason } = useFamily.getState().settings;
+  const { reminderMode } = useFamily.getState().settings;
   await reminders.cancelReminders();
-  const isDenied = reminderMode !== "off" && !(await reminders.remindersAllowed());
-  useReminders.setState({ isDenied });
-  const dates = reminderDates(reminderMode, currentSeason, new Date(now().getTime() + LEAD_MS));
-  if (!isDenied && dates.length > 0) await reminders.scheduleReminders(dates.map(reminderFor));
+  if (await checkReminderPermission()) return;
+  const dates = reminderDates(reminderMode, new Date(now().getTime() + LEAD_MS));
+  if (dates.length > 0) await reminders.scheduleReminders(dates.map(reminderFor));
 }
 
-/** Runs one at a time, so that a slow earlier run cannot add to a later choice. */
-export function rescheduleReminders() {
-  const scheduling = useReminders
-    .getState()
-    .scheduling.then(replaceReminders)
-    .catch(() => showToast("Reminders could not be updated. The app will try again next time."));
-  useReminders.setState({ scheduling });
-  return scheduling;
-}
+// So that a slow earlier run cannot add to a later choice.
+const oneAtATime = pLimit(1);
+
+export const rescheduleReminders = () =>
+  oneAtATime(replaceReminders).catch(() =>
+    showToast("Reminders could not be updated. The app will try again next time."),
+  );
 
 export async function chooseReminders(reminderMode: ReminderMode) {
   requireParent();

@@ -5,6 +5,12 @@ import { now } from "@/src/services/clockService";
 
 const useTodayStore = create(() => ({ today: now() }));
 
+/** Calls back at midnight, and when a look at the clock finds that it has been set to another day. */
+export const onNewDay = (listener: () => void) =>
+  useTodayStore.subscribe(({ today }, before) => {
+    if (today.toDateString() !== before.today.toDateString()) listener();
+  });
+
 export const useToday = () => useTodayStore((state) => state.today);
 
 let midnight: ReturnType<typeof setTimeout> | undefined;

@@ -1,18 +1,19 @@
 /** Runs the real store on the pretend phone. */
+import { removeStored } from "@/src/services/storageService";
 import { useDialog } from "@/src/store/dialogStore";
 import { useFamily } from "@/src/store/familyStore";
 import { tidyAfterLaunch } from "@/src/store/housekeeping";
 import { openFamily } from "@/src/store/launch";
 import { saveDraft, sealLetter } from "@/src/store/letterActions";
 import { lockParentMode, unlockParentMode, useParentGate } from "@/src/store/parentGate";
-import { useStoredKeys } from "@/src/store/persistence/storedRecords";
-import { useWriteQueue } from "@/src/store/persistence/writeQueue";
+import { useWaitingChanges } from "@/src/store/persistence/waitingChanges";
 import { abandonImport, choosePhoto } from "@/src/store/pictureActions";
-import { releasePictures, usePictureCleanup } from "@/src/store/pictureCleanup";
+import { forgetPictures, releasePictures } from "@/src/store/pictureCleanup";
 import { createPostbox } from "@/src/store/postboxActions";
-import { openPostbox, usePostboxReads } from "@/src/store/postboxContents";
+import { openPostbox } from "@/src/store/postboxContents";
 import { useReminders } from "@/src/store/reminderActions";
 import { openSealedLetter } from "@/src/store/sealedLetterActions";
+import { planNextChristmas, startNextChristmas } from "@/src/store/seasonActions";
 import { completeSetup } from "@/src/store/setupActions";
 import { useToast } from "@/src/store/toastStore";
 import { addWish, editWish } from "@/src/store/wishActions";
@@ -20,17 +21,7 @@ import { addWish, editWish } from "@/src/store/wishActions";
 import { webpOfSize } from "./fakes/imageManipulator";
 import { failAfter, phone } from "./fakes/phone";
 
-const MEMORY = [
-  useDialog,
-  useFamily,
-  useParentGate,
-  usePictureCleanup,
-  usePostboxReads,
-  useReminders,
-  useStoredKeys,
-  useToast,
-  useWriteQueue,
-];
+const MEMORY = [useDialog, useFamily, useParentGate, useReminders, useToast, useWaitingChanges];
 
 /** The fakes never wait for a timer, so two turns of the event loop finish everything. */
 export async function settle() {
@@ -48,10 +39,13 @@ export async function launch(fault = null) {
   await settle();
   lockParentMode();
   abandonImport();
+  forgetPictures();
   for (const store of MEMORY) store.setState(store.getInitialState(), true);
   phone.fault = null;
+  phone.unsavedIndex.clear();
+  // One call that works makes the service forget that the last process's failed.
+  await removeStored(["nothing"]);
   if (fault) failAfter(fault.step, fault.mode);
-  phone.keysThatFailedOnce.clear();
   toasts.length = 0;
   await openFamily();
   await settle();
@@ -118,6 +112,15 @@ export async function writeAndSeal(postboxId, body) {
   await settle();
 }
 
+/** A parent who agrees to whatever the confirmation says. */
+export const startChristmas = async () => startNextChristmas(await planNextChristmas());
+
+/** Those still waiting for the disk too. */
+export const letterKeysOf = (id) =>
+  [...family().unsavedLetters, ...family().letterIndex].flatMap(({ postboxId, key }) =>
+    postboxId === id ? key : [],
+  );
+
 export const filesIn = (folder) =>
   [...phone.files.keys()]
     .filter((path) => path.startsWith(folder))
@@ -135,8 +138,7 @@ export async function everythingVisible() {
   const postboxes = [];
   for (const postbox of family().postboxes) {
     await openPostbox(postbox.id);
-    const entries = family().letterIndex.filter(({ postboxId }) => postboxId === postbox.id);
-    const letters = await Promise.all(entries.map(({ key }) => openSealedLetter(key)));
+    const letters = await Promise.all(letterKeysOf(postbox.id).map(openSealedLetter));
     postboxes.push({
       ...postbox,
       ...family().contents[postbox.id],
@@ -168,5 +170,6 @@ export function snapshotDisk() {
       storage: new Map(storage),
       files: new Map(files),
       folders: new Set(folders),
+      missingValueFiles: new Set(),
     });
 }

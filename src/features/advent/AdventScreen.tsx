@@ -4,8 +4,9 @@ import scenes from "@/assets/art/scenes.json";
 import { space } from "@/constants/theme";
 import { ChildPage } from "@/src/components/ChildPage";
 import { Artwork } from "@/src/components/ui/Artwork";
-import { canOpenDoor, dayOfDecember } from "@/src/domain/christmasDates";
+import { dayOfDecember } from "@/src/domain/christmasDates";
 import type { AdventContent, Postbox } from "@/src/domain/records";
+import { doorState } from "@/src/domain/seasons";
 import { usePostboxPart } from "@/src/hooks/usePostbox";
 import { showDialog } from "@/src/store/dialogStore";
 import { openDoor } from "@/src/store/doorActions";
@@ -13,7 +14,7 @@ import { attempt, hideToast, showToast } from "@/src/store/toastStore";
 import { useToday } from "@/src/store/todayStore";
 
 import adventContent from "./adventContent.json";
-import { AdventDoor, type DoorState } from "./components/AdventDoor";
+import { AdventDoor } from "./components/AdventDoor";
 
 const DOORS = adventContent as AdventContent[];
 
@@ -42,10 +43,6 @@ function knock(postboxId: string, { day, type, text }: AdventContent) {
 export function AdventScreen({ postbox }: { postbox: Postbox }) {
   const today = useToday();
   const opened = usePostboxPart(postbox.id, "openedDoors");
-  const stateOf = (day: number): DoorState => {
-    if (opened?.includes(day)) return "opened";
-    return canOpenDoor(day, today) ? "ready" : "locked";
-  };
   return (
     <ChildPage postbox={postbox} title="Advent calendar" aboveTabs>
       <View style={styles.grid}>
@@ -53,7 +50,7 @@ export function AdventScreen({ postbox }: { postbox: Postbox }) {
           <AdventDoor
             key={door.day}
             day={door.day}
-            state={stateOf(door.day)}
+            state={doorState(door.day, postbox.season, opened ?? [], today)}
             isToday={door.day === dayOfDecember(today)}
             picture={scenes[door.type]}
             onKnock={() => attempt(() => knock(postbox.id, door))}

@@ -5,11 +5,18 @@ import { ParentPage } from "@/src/components/ParentPage";
 import { ActionButton } from "@/src/components/ui/ActionButton";
 import { FormField } from "@/src/components/ui/FormField";
 import { Notice } from "@/src/components/ui/Notice";
-import { isSameNickname } from "@/src/domain/text";
+import { inSentence, isSameNickname } from "@/src/domain/text";
 import { usePostbox } from "@/src/hooks/usePostbox";
 import { useSingleAction } from "@/src/hooks/useSingleAction";
-import { deletePostbox } from "@/src/store/postboxActions";
+import { deletePostbox } from "@/src/store/postboxDeletion";
 import { showToast } from "@/src/store/toastStore";
+
+const WHEN_LEFT = {
+  nothing: "Postbox deleted",
+  nickname: "Postbox deleted. Its nickname is erased as soon as the app can save again.",
+  pictures: "Postbox deleted. A picture could not be removed yet, so the app will try again.",
+  records: "The postbox is not fully deleted yet. The app will try again.",
+};
 
 export function DeletePostboxScreen({ route }: StaticScreenProps<{ postboxId: string }>) {
   const { postboxId } = route.params;
@@ -20,9 +27,10 @@ export function DeletePostboxScreen({ route }: StaticScreenProps<{ postboxId: st
   if (nickname === undefined) return null;
 
   const remove = async () => {
-    if (!(await deletePostbox(postboxId, typed))) return;
+    const left = await deletePostbox(postboxId, typed);
+    if (!left) return;
     navigation.dispatch(StackActions.popTo("ParentDashboard"));
-    showToast("Postbox deleted");
+    showToast(WHEN_LEFT[left]);
   };
 
   return (
@@ -39,7 +47,7 @@ export function DeletePostboxScreen({ route }: StaticScreenProps<{ postboxId: st
       }
     >
       <Notice
-        message={`${nickname}'s wishes, pictures, sealed letters and Advent doors will be deleted. This cannot be undone. Type “${nickname}” to go on.`}
+        message={`${inSentence(nickname)}'s wishes, pictures, sealed letters and Advent doors will be deleted. This cannot be undone. Type “${inSentence(nickname)}” to go on.`}
       />
       <FormField label="Nickname" value={typed} autoCorrect={false} onChangeText={setTyped} />
     </ParentPage>

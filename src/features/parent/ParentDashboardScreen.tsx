@@ -1,30 +1,38 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { NewChristmasOffer } from "@/src/components/NewChristmasOffer";
 import { ParentPage } from "@/src/components/ParentPage";
-import { PostboxAvatar } from "@/src/components/PostboxAvatar";
-import { STATUS_LOOKS } from "@/src/components/postboxStatus";
 import { REMINDER_LOOKS } from "@/src/components/reminderLooks";
 import { InkText } from "@/src/components/ui/InkText";
-import { Notice } from "@/src/components/ui/Notice";
 import { OptionCard } from "@/src/components/ui/OptionCard";
 import { RoundButton } from "@/src/components/ui/RoundButton";
-import { seasonAt } from "@/src/domain/christmasDates";
 import { fullFamilyProblem, refuseIf } from "@/src/domain/inputRules";
-import { countInWords } from "@/src/domain/text";
+import { seasonAfter } from "@/src/domain/seasons";
+import { useAreRemindersBlocked } from "@/src/hooks/useAreRemindersBlocked";
 import { useSingleAction } from "@/src/hooks/useSingleAction";
+import { confirmLoss } from "@/src/store/dialogStore";
+import { deleteAllData } from "@/src/store/familyDeletion";
 import { useFamily } from "@/src/store/familyStore";
 import { lockParentMode } from "@/src/store/parentGate";
+import { askToStartChristmas } from "@/src/store/seasonQuestion";
 import { attempt } from "@/src/store/toastStore";
 import { useToday } from "@/src/store/todayStore";
 
-import { askToDeleteAllData, askToStartChristmas } from "./familyQuestions";
+import { EarlyStartNotice } from "./components/EarlyStartNotice";
+import { PostboxCard } from "./components/PostboxCard";
+
+async function askToDeleteAllData() {
+  const message =
+    "Every postbox, wish, sealed letter, picture and reminder will be deleted from this device. This cannot be undone.";
+  if (await confirmLoss("Delete all data?", message, "Delete everything")) await deleteAllData();
+}
 
 export function ParentDashboardScreen() {
   const navigation = useNavigation();
   const postboxes = useFamily((family) => family.postboxes);
-  const letterIndex = useFamily((family) => family.letterIndex);
   const { currentSeason, reminderMode } = useFamily((family) => family.settings);
-  const hasChristmasPassed = seasonAt(useToday()) > currentSeason;
+  const nextSeason = seasonAfter(currentSeason, useToday());
+  const areRemindersBlocked = useAreRemindersBlocked();
   const { run } = useSingleAction();
 
   const lock = () => {
@@ -42,27 +50,15 @@ export function ParentDashboardScreen() {
       subtitle={`Christmas ${currentSeason}`}
       trailing={<RoundButton label="Lock" icon="lock-outline" onPress={lock} />}
     >
-      {hasChristmasPassed && (
-        <Notice
-          tone="gold"
-          icon="pine-tree-variant-outline"
-          message={`Christmas ${currentSeason} is over. Start the next one whenever your family is ready.`}
+      <NewChristmasOffer />
+      <EarlyStartNotice />
+      {postboxes.map((postbox) => (
+        <PostboxCard
+          key={postbox.id}
+          postbox={postbox}
+          onPress={() => navigation.navigate("PostboxDetail", { postboxId: postbox.id })}
         />
-      )}
-      {postboxes.map((postbox) => {
-        const { label, tone } = STATUS_LOOKS[postbox.status];
-        const letters = letterIndex.filter(({ postboxId }) => postboxId === postbox.id);
-        return (
-          <OptionCard
-            key={postbox.id}
-            title={postbox.nickname}
-            detail={`${label} · ${countInWords(letters.length, "letter")} kept`}
-            tone={tone}
-            picture={<PostboxAvatar postbox={postbox} />}
-            onPress={() => navigation.navigate("PostboxDetail", { postboxId: postbox.id })}
-          />
-        );
-      })}
+      ))}
       <OptionCard
         title="Create Postbox"
         detail="One for each child"
@@ -74,17 +70,27 @@ export function ParentDashboardScreen() {
       </InkText>
       <OptionCard
         title="Reminders"
-        detail={REMINDER_LOOKS[reminderMode].detail}
-        icon="bell-outline"
+        detail={
+          areRemindersBlocked
+            ? "Off: notifications are switched off for this app"
+            : REMINDER_LOOKS[reminderMode].detail
+        }
+        icon={areRemindersBlocked ? "bell-off-outline" : "bell-outline"}
         tone="gold"
         onPress={() => navigation.navigate("Reminders")}
       />
       <OptionCard
         title="Start Next Christmas"
-        detail={`Open every postbox for ${currentSeason + 1}`}
+        detail={`Open every postbox for ${nextSeason}`}
         icon="pine-tree-variant-outline"
         tone="pine"
-        onPress={() => run(() => askToStartChristmas(currentSeason + 1))}
+        onPress={() => run(() => askToStartChristmas())}
+      />
+      <OptionCard
+        title="Privacy"
+        detail="What is kept, and where"
+        icon="shield-lock-outline"
+        onPress={() => navigation.navigate("Privacy")}
       />
       <OptionCard
         title="Delete All Data"

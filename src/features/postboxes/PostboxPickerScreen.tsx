@@ -2,10 +2,12 @@ import { StyleSheet, View } from "react-native";
 
 import art from "@/assets/art/launch.json";
 import { space } from "@/constants/theme";
+import { NewChristmasOffer } from "@/src/components/NewChristmasOffer";
 import { PageFrame } from "@/src/components/PageFrame";
 import { ActionButton } from "@/src/components/ui/ActionButton";
 import { Artwork } from "@/src/components/ui/Artwork";
 import { Spotlight } from "@/src/components/ui/Spotlight";
+import { useSeason } from "@/src/hooks/useSeason";
 import { useFamily } from "@/src/store/familyStore";
 
 import { PostboxTile } from "./components/PostboxTile";
@@ -14,7 +16,7 @@ type Props = { onPostbox: (postboxId: string) => void; onParent: () => void };
 
 export function PostboxPickerScreen({ onPostbox, onParent }: Props) {
   const postboxes = useFamily((family) => family.postboxes);
-  const season = useFamily((family) => family.settings.currentSeason);
+  const season = useSeason();
   return (
     <PageFrame
       header={{ title: "Whose postbox?", subtitle: `Christmas ${season}`, isHome: true }}
@@ -22,6 +24,7 @@ export function PostboxPickerScreen({ onPostbox, onParent }: Props) {
         <ActionButton label="Parent" icon="shield-account-outline" outlined onPress={onParent} />
       }
     >
+      <NewChristmasOffer />
       {postboxes.length === 0 ? (
         <Spotlight
           picture={<Artwork source={art.postbox} width={120} />}

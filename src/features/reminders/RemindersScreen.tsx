@@ -8,14 +8,15 @@ import { InkText } from "@/src/components/ui/InkText";
 import { Notice } from "@/src/components/ui/Notice";
 import { OptionCard } from "@/src/components/ui/OptionCard";
 import { REMINDER_MODES } from "@/src/domain/records";
+import { useAreRemindersBlocked } from "@/src/hooks/useAreRemindersBlocked";
 import { deliveryCaveat } from "@/src/services/reminderService";
 import { useFamily } from "@/src/store/familyStore";
-import { chooseReminders, useReminders } from "@/src/store/reminderActions";
+import { chooseReminders } from "@/src/store/reminderActions";
 import { attempt } from "@/src/store/toastStore";
 
 export function RemindersScreen() {
   const chosen = useFamily((family) => family.settings.reminderMode);
-  const isDenied = useReminders((reminders) => reminders.isDenied);
+  const isDenied = useAreRemindersBlocked();
   return (
     <ParentPage title="Reminders">
       {isDenied && (

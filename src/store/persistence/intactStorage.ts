@@ -1,7 +1,7 @@
-import { useFamily } from "../familyStore";
+import { keptLetterOf, useFamily } from "../familyStore";
 import { decodeLetter, decodePostboxes, decodeText, decodeWishes, type Decoder } from "./decoding";
-import { isSetAside, POSTBOXES_KEY, wishesKey } from "./storageKeys";
-import { isUnreadable, readFromDisk, storedKeys } from "./storedRecords";
+import { POSTBOXES_KEY, wishesKey } from "./storageKeys";
+import { readFromDisk } from "./storedRecords";
 
 async function isWhole(key: string, decoder: Decoder<unknown>) {
   const text = await readFromDisk(key);
@@ -10,15 +10,13 @@ async function isWhole(key: string, decoder: Decoder<unknown>) {
 
 /** Whether every record that can refer to a picture is there, readable and undamaged. */
 export async function isStorageIntact() {
-  if (storedKeys().some((key) => isSetAside(key) || isUnreadable(key))) return false;
   if (!(await isWhole(POSTBOXES_KEY, decodePostboxes))) return false;
 
-  const { postboxes, letterIndex } = useFamily.getState();
-  for (const { id, status, season } of postboxes) {
-    const hasLetter = letterIndex.some((it) => it.postboxId === id && it.season === season);
-    if (status === "sealed" && !hasLetter) return false;
-    if (!(await isWhole(wishesKey(id), decodeWishes))) return false;
+  const family = useFamily.getState();
+  for (const postbox of family.postboxes) {
+    if (postbox.status === "sealed" && !keptLetterOf(family, postbox)) return false;
+    if (!(await isWhole(wishesKey(postbox.id), decodeWishes))) return false;
   }
-  for (const { key } of letterIndex) if (!(await isWhole(key, decodeLetter))) return false;
+  for (const { key } of family.letterIndex) if (!(await isWhole(key, decodeLetter))) return false;
   return true;
 }

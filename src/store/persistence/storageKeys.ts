@@ -15,22 +15,54 @@ const SET_ASIDE = "setAside:";
 export const setAsideKey = (key: string, copyId: string) => `${SET_ASIDE}${key}:${copyId}`;
 export const isSetAside = (key: string) => key.startsWith(SET_ASIDE);
 
+const KEPT_FOR = "keptFor:";
+/** Lists the pictures that the lost part of a set-aside copy could have mentioned. */
+export const keptForKey = (copyKey: string) => copyKey.replace(SET_ASIDE, KEPT_FOR);
+export const isKeptFor = (key: string) => key.startsWith(KEPT_FOR);
+
+const OWNED = /(?:wishes|draft|doors|letter):([\w-]+)/;
 /** The postbox that a key, or its set-aside copy, belongs to. */
-export const ownerOf = (key: string) => /(?:wishes|draft|doors|letter):([\w-]+)/.exec(key)?.[1];
+export const ownerOf = (key: string) => OWNED.exec(key)?.[1];
 
-export type LetterEntry = { key: string; postboxId: string; season: number; sealedAt: string };
+const WITH_PICTURES = /^(?:\w+:)?(?:wishes:|letter:|postboxes|interrupted|journal:)/;
+/** True of such a key's set-aside copies too. */
+export const canMentionPictures = (key: string) => WITH_PICTURES.test(key);
 
-/** A letter's key says whose it is and when it was sealed, so listing letters reads none. */
-export const letterKey = (letter: Omit<LetterEntry, "key"> & { id: string }) =>
-  `letter:${letter.postboxId}:${letter.season}:${Date.parse(letter.sealedAt)}:${letter.id}`;
+export type LetterEntry = {
+  key: string;
+  postboxId: string;
+  season: number;
+  sealedAt: string;
+  /** How often the clock had been set back between this season's seals, up to this one. */
+  clockTurns: number;
+};
 
-export function letterIndexOf(keys: Iterable<string>): LetterEntry[] {
-  return [...keys]
-    .flatMap((key) => {
-      const [, postboxId, season, time] = /^letter:([\w-]+):(\d+):(\d{1,15}):/.exec(key) ?? [];
-      if (!postboxId) return [];
-      const sealedAt = new Date(Number(time)).toISOString();
-      return [{ key, postboxId, season: Number(season), sealedAt }];
-    })
-    .sort((one, other) => other.season - one.season || (other.sealedAt > one.sealedAt ? 1 : -1));
+type LetterName = Pick<LetterEntry, "postboxId" | "season" | "sealedAt"> & { id: string };
+
+/**
+ * A letter's key says whose it is and when it was sealed, so listing letters reads none. It sorts
+ * after `previous`, the postbox's last letter of that season, whatever the clock says.
+ */
+export function letterKey({ postboxId, season, sealedAt, id }: LetterName, previous?: LetterEntry) {
+  const key = `letter:${postboxId}:${season}:${Date.parse(sealedAt)}:${id}`;
+  const clockTurns = previous ? previous.clockTurns + Number(sealedAt <= previous.sealedAt) : 0;
+  return clockTurns > 0 ? `${key}:${clockTurns}` : key;
 }
+
+const LETTER = /^letter:([\w-]+):(\d+):(\d{1,15}):[^:]*(?::(\d+))?/;
+
+export const newestFirst = (one: LetterEntry, other: LetterEntry) =>
+  other.season - one.season ||
+  other.clockTurns - one.clockTurns ||
+  (other.sealedAt > one.sealedAt ? 1 : -1);
+
+export const letterIndexOf = (keys: string[]) =>
+  keys
+    .flatMap((key): LetterEntry | [] => {
+      const parts = LETTER.exec(key);
+      if (!parts?.[1]) return [];
+      const sealedAt = new Date(Number(parts[3])).toISOString();
+      const clockTurns = Number(parts[4] ?? 0);
+      return { key, postboxId: parts[1], season: Number(parts[2]), sealedAt, clockTurns };
+    })
+    .sort(newestFirst);

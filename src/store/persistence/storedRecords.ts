@@ -7,35 +7,53 @@ import { readStored } from "@/src/services/storageService";
 
 import { showToast } from "../toastStore";
 import { decodeText, type Decoder } from "./decoding";
-import { setAsideKey } from "./storageKeys";
-import { queueChange, queueInsteadOfWaiting, waitingWrites, type Change } from "./writeQueue";
-
-type KeyState = "stored" | "unreadable";
+import { JOURNAL_KEY, setAsideKey } from "./storageKeys";
+import { waitingWrites, type Change } from "./waitingChanges";
+import { deleteAhead, queueChange, queueFromJournal, type Deletion } from "./writeQueue";
 
 /** Every key there will be once the waiting writes are done. */
-export const useStoredKeys = create<Record<string, KeyState>>(() => ({}));
+let stored = new Set<string>();
 
-export const storedKeys = () => Object.keys(useStoredKeys.getState());
-export const isStored = (key: string) => key in useStoredKeys.getState();
-export const isUnreadable = (key: string) => useStoredKeys.getState()[key] === "unreadable";
+const useUnreadableKeys = create(() => ({ keys: [] as string[] }));
 
-export const useIsUnreadable = (key: string) => useStoredKeys((keys) => keys[key] === "unreadable");
+export const storedKeys = () => [...stored];
+export const isStored = (key: string) => stored.has(key);
+export const isUnreadable = (key: string) => useUnreadableKeys.getState().keys.includes(key);
 
-export const resetStoredKeys = (keys: string[]) =>
-  useStoredKeys.setState(Object.fromEntries(keys.map((key) => [key, "stored" as const])), true);
+export const useIsUnreadable = (key: string) => useUnreadableKeys(({ keys }) => keys.includes(key));
 
-function noteKeys(writes: Change["writes"]) {
-  const keys = { ...useStoredKeys.getState() };
-  for (const { key, text } of writes) {
-    if (text === null) delete keys[key];
-    else keys[key] = "stored";
-  }
-  useStoredKeys.setState(keys, true);
+function markUnreadable(key: string, isIt: boolean) {
+  if (isUnreadable(key) === isIt) return;
+  useUnreadableKeys.setState(({ keys }) => ({
+    keys: isIt ? [...keys, key] : keys.filter((other) => other !== key),
+  }));
 }
 
-export function commitChange(change: Change) {
-  noteKeys(change.writes);
+export function resetStoredKeys(keys: string[]) {
+  stored = new Set(keys);
+  useUnreadableKeys.setState({ keys: [] });
+}
+
+function noteKey(key: string, isThere: boolean) {
+  if (isThere) stored.add(key);
+  else stored.delete(key);
+  markUnreadable(key, false);
+}
+
+function noteWrites({ writes }: Change) {
+  for (const { key, text } of writes) noteKey(key, text !== null);
+}
+
+function commitChange(change: Change) {
+  noteWrites(change);
   return queueChange(change);
+}
+
+/** Finishes the change that launch found in the journal. */
+export function resumeChange(change: Change) {
+  noteKey(JOURNAL_KEY, false);
+  noteWrites(change);
+  void queueFromJournal(change);
 }
 
 export function refuseIfUnreadable(...keys: string[]) {
@@ -48,23 +66,25 @@ export function refuseIfUnreadable(...keys: string[]) {
 
 /**
  * Saves records as one change; `null` removes a key. It throws before anything is queued, so call
- * it before changing the working state. Resolves to whether the change reached the disk.
+ * it before changing the working state. Resolves to whether the change reached the disk at this
+ * try; `onWritten` is called when it does, however much later.
  */
-export function saveRecords(records: Record<string, unknown>, deletePictures: string[] = []) {
+export function saveRecords(records: Record<string, unknown>, onWritten?: () => void) {
   const writes = Object.entries(records).map(([key, record]) => ({
     key,
     text: record === null ? null : JSON.stringify(record),
   }));
   refuseIfUnreadable(...writes.filter(({ text }) => text !== null).map(({ key }) => key));
-  return commitChange({ writes, deletePictures });
+  return commitChange({ writes, deletePictures: [], onWritten });
 }
 
-/** Removes every record, and drops the writes that were still waiting. */
-export function eraseRecords(deletePictures: string[]) {
-  const keys = new Set([...storedKeys(), ...waitingWrites().map(({ key }) => key)]);
-  resetStoredKeys([]);
-  const writes = [...keys].map((key) => ({ key, text: null }));
-  return queueInsteadOfWaiting({ writes, deletePictures });
+/** Removes records, their waiting writes and their pictures, on a full disk too. */
+export function deleteRecords(deletion: Deletion) {
+  const onCertain = () => {
+    for (const key of storedKeys().filter(deletion.isDoomed)) noteKey(key, false);
+    deletion.onCertain();
+  };
+  return deleteAhead({ ...deletion, onCertain }, storedKeys);
 }
 
 /** `null` if the read fails. A listed key that reads as absent has failed too, as on iOS. */
@@ -75,7 +95,13 @@ export async function readLatest(key: string) {
   return waiting.at(-1)?.text ?? (await readFromDisk(key));
 }
 
-/** Keeps a copy of damaged text. While any copy exists, no picture is swept. */
+/** What can be read of a record, with nothing repaired or announced. */
+export async function peekRecord<Value>(key: string, decoder: Decoder<Value>) {
+  const text = isStored(key) ? await readLatest(key) : null;
+  return text === null ? null : decodeText(text, decoder).value;
+}
+
+/** Keeps a copy of damaged text. */
 export function setAside(key: string, text: string) {
   void commitChange({ writes: [{ key: setAsideKey(key, newId()), text }], deletePictures: [] });
 }
@@ -85,9 +111,17 @@ export async function loadRecord<Value>(key: string, decoder: Decoder<Value>, su
   if (!isStored(key)) return null;
   const text = await readLatest(key);
   // It may have been deleted during the read, and a repair would bring it back.
-  if (!isStored(key)) return null;
+  return isStored(key) ? recordFrom(key, text, decoder, subject) : null;
+}
 
-  useStoredKeys.setState({ [key]: text === null ? "unreadable" : "stored" });
+/** The second half of `loadRecord`, for text that has been read already. */
+export function recordFrom<Value>(
+  key: string,
+  text: string | null,
+  decoder: Decoder<Value>,
+  subject: string,
+) {
+  markUnreadable(key, text === null);
   if (text === null) {
     showToast(`${subject} could not be read just now. Nothing was changed.`);
     return null;

@@ -1,91 +1,141 @@
 /** Takes changes to disk strictly in order, and each one wholly or not at all. */
-import { create } from "zustand";
+import pLimit from "p-limit";
 
-import { withThumbnails } from "@/src/domain/pictureNames";
-import { deletePictureFiles } from "@/src/services/pictureFileService";
-import { writeStored } from "@/src/services/storageService";
+import { Refusal } from "@/src/domain/refusal";
+import { listStoredKeys, removeStored, writeStored } from "@/src/services/storageService";
 
-import { JOURNAL_KEY } from "./storageKeys";
+import { JOURNAL_KEY, POSTBOXES_KEY, VERSION_KEY } from "./storageKeys";
+import { discardPictures } from "./unwantedPictures";
+import { useWaitingChanges, waitingWrites, type Change } from "./waitingChanges";
 
-export type Change = {
-  /** A `null` text removes the key. */
-  writes: { key: string; text: string | null }[];
-  /** Files that go with the records being removed. */
-  deletePictures: string[];
-  isInJournal?: boolean;
-};
+const oneAtATime = pLimit(1);
 
-type WriteQueue = {
-  waiting: Change[];
-  /** The first waiting change could not be written. */
-  isStuck: boolean;
-  draining: Promise<boolean> | null;
-  /** Counts changes, so that a long read can tell that it is out of date. */
-  revision: number;
-};
+const queue = () => useWaitingChanges.getState();
 
-export const useWriteQueue = create<WriteQueue>(() => ({
-  waiting: [],
-  isStuck: false,
-  draining: null,
-  revision: 0,
-}));
+const succeeds = (work: Promise<unknown>) =>
+  work.then(
+    () => true,
+    () => false,
+  );
 
-const soleKeyOf = (change: Change | undefined) =>
-  change?.writes.length === 1 && change.deletePictures.length === 0 && !change.isInJournal
-    ? change.writes[0]?.key
-    : undefined;
+const hasSeveralSteps = ({ writes, deletePictures }: Change) =>
+  writes.length > 1 || deletePictures.length > 0;
+
+const writeJournal = ({ writes, deletePictures }: Change) =>
+  writeStored(JOURNAL_KEY, JSON.stringify({ writes, deletePictures }));
 
 /** A change of several steps is written whole to the journal first, for launch to finish. */
 async function apply(change: Change) {
-  const { writes, deletePictures } = change;
-  if (soleKeyOf(change) === undefined && !change.isInJournal) {
-    await writeStored(JOURNAL_KEY, JSON.stringify({ writes, deletePictures }));
-    change.isInJournal = true;
+  if (hasSeveralSteps(change) && !queue().isFirstInJournal) {
+    await writeJournal(change);
+    useWaitingChanges.setState({ isFirstInJournal: true });
   }
-  for (const { key, text } of writes) await writeStored(key, text);
-  if (deletePictures.length > 0) await deletePictureFiles(withThumbnails(deletePictures));
-  if (change.isInJournal) await writeStored(JOURNAL_KEY, null);
+  // What is removed goes first, to make room.
+  const removed = change.writes.filter(({ text }) => text === null).map(({ key }) => key);
+  if (removed.length > 0) await removeStored(removed);
+  if (change.deletePictures.length > 0) await discardPictures(change.deletePictures);
+  for (const { key, text } of change.writes) if (text !== null) await writeStored(key, text);
+  if (queue().isFirstInJournal) await removeStored([JOURNAL_KEY]);
 }
 
-const firstWaiting = () => useWriteQueue.getState().waiting[0];
-
 async function drain() {
-  for (let change = firstWaiting(); change; change = firstWaiting()) {
-    const done = change;
-    try {
-      await apply(change);
-      useWriteQueue.setState(({ waiting }) => ({ waiting: waiting.filter((it) => it !== done) }));
-    } catch {
-      // A change that was replaced while it failed holds nothing up.
-      if (firstWaiting() === change) break;
-    }
+  for (let change = queue().waiting[0]; change; change = queue().waiting[0]) {
+    const isWritten = await succeeds(apply(change));
+    // A change that was replaced meanwhile has left the queue, and holds nothing up.
+    if (queue().waiting[0] !== change) continue;
+    if (!isWritten) break;
+    useWaitingChanges.setState({ waiting: queue().waiting.slice(1), isFirstInJournal: false });
+    change.onWritten?.();
   }
-  const isStuck = firstWaiting() !== undefined;
-  useWriteQueue.setState({ isStuck, draining: null });
+  const isStuck = queue().waiting.length > 0;
+  if (isStuck !== queue().isStuck) useWaitingChanges.setState({ isStuck });
   return !isStuck;
 }
 
 /** Writes whatever is waiting. Resolves to whether all of it is now on disk. */
-export function flushWrites() {
-  const draining = useWriteQueue.getState().draining ?? Promise.resolve().then(drain);
-  useWriteQueue.setState({ draining });
-  return draining;
+export const flushWrites = () => oneAtATime(drain);
+
+function setWaiting(waiting: Change[], isFirstInJournal = queue().isFirstInJournal) {
+  useWaitingChanges.setState({ waiting, isFirstInJournal, revision: queue().revision + 1 });
 }
 
-function setWaiting(waiting: Change[]) {
-  useWriteQueue.setState(({ revision }) => ({ waiting, revision: revision + 1 }));
+const soleKeyOf = (change: Change | undefined) =>
+  change && !hasSeveralSteps(change) && !change.onWritten ? change.writes[0]?.key : undefined;
+
+export function queueChange(change: Change) {
+  const { waiting, isFirstInJournal } = queue();
+  const key = soleKeyOf(change);
+  const last = isFirstInJournal && waiting.length === 1 ? undefined : waiting.at(-1);
+  // Autosaves on a full disk would otherwise pile up.
+  const supersedesLast = key !== undefined && key === soleKeyOf(last);
+  setWaiting([...(supersedesLast ? waiting.slice(0, -1) : waiting), change]);
   return flushWrites();
 }
 
-export function queueChange(change: Change) {
-  const { waiting } = useWriteQueue.getState();
-  const key = soleKeyOf(change);
-  // Autosaves on a full disk would otherwise pile up.
-  const supersedesLast = key !== undefined && key === soleKeyOf(waiting.at(-1));
-  return setWaiting([...(supersedesLast ? waiting.slice(0, -1) : waiting), change]);
+/** For launch, with nothing else waiting. */
+export function queueFromJournal(change: Change) {
+  setWaiting([change], true);
+  return flushWrites();
 }
 
-export const queueInsteadOfWaiting = (change: Change) => setWaiting([change]);
+export type Deletion = {
+  isDoomed: (key: string) => boolean;
+  deletePictures: string[];
+  /** Called as soon as no relaunch can undo it. */
+  onCertain: () => void;
+};
 
-export const waitingWrites = () => useWriteQueue.getState().waiting.flatMap(({ writes }) => writes);
+/** Whether finishing `change` at a later launch would still do anything for those who stay. */
+const outlives = (change: Change | undefined, { isDoomed }: Deletion) =>
+  change?.writes.some(({ key }) => !isDoomed(key) && key !== POSTBOXES_KEY && key !== VERSION_KEY);
+
+/** iOS can fail only at saving its index, when the values are already past bringing back. */
+async function haveLeftIndex(keys: string[]) {
+  const listed = await listStoredKeys().catch(() => keys);
+  return keys.every((key) => !listed.includes(key));
+}
+
+function dropWaitingWrites({ isDoomed }: Deletion) {
+  return queue().waiting.map((change) => ({
+    ...change,
+    writes: change.writes.filter(({ key }) => !isDoomed(key)),
+  }));
+}
+
+/** One call removes every key, so it is whole without a journal. */
+async function deleteWithoutRoom(deletion: Deletion, doomed: string[], keepsJournal: boolean) {
+  const keys = keepsJournal ? doomed : [JOURNAL_KEY, ...doomed];
+  const haveGone = await succeeds(removeStored(keys));
+  if (!haveGone && !(await haveLeftIndex(doomed))) {
+    throw new Refusal("It could not be deleted. Please try again.");
+  }
+  // Any later write saves the index, perhaps in the room that the pictures leave.
+  const anyWrite = { writes: [{ key: JOURNAL_KEY, text: null }], deletePictures: [] };
+  setWaiting([...dropWaitingWrites(deletion), ...(haveGone ? [] : [anyWrite])], keepsJournal);
+  deletion.onCertain();
+  await discardPictures(deletion.deletePictures);
+  return (await drain()) || haveGone;
+}
+
+/**
+ * Deletes ahead of whatever is waiting, and needs no free space. Resolves to whether the keys have
+ * gone from the disk, and throws if nothing was done.
+ */
+export const deleteAhead = (deletion: Deletion, storedKeys: () => string[]) =>
+  oneAtATime(async () => {
+    const known = new Set([...storedKeys(), ...waitingWrites().map(({ key }) => key)]);
+    const doomed = [...known].filter(deletion.isDoomed);
+    const writes = doomed.map((key) => ({ key, text: null }));
+    const removal: Change = { writes, deletePictures: deletion.deletePictures };
+    const keepsJournal =
+      queue().isFirstInJournal && outlives(queue().waiting[0], deletion) === true;
+    if (keepsJournal || !(await succeeds(writeJournal(removal)))) {
+      return deleteWithoutRoom(deletion, doomed, keepsJournal);
+    }
+    setWaiting([removal, ...dropWaitingWrites(deletion)], true);
+    deletion.onCertain();
+    await drain();
+    return !queue().waiting.includes(removal);
+  });
+
+export { useWaitingChanges as useWriteQueue };

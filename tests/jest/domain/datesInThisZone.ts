@@ -2,14 +2,17 @@
 import { readFileSync } from "node:fs";
 
 import * as dates from "@/src/domain/christmasDates";
+import { doorState } from "@/src/domain/seasons";
 
 const answers = JSON.parse(readFileSync(0, "utf8")).map((instant) => {
   const now = new Date(instant);
-  const reminders = (mode) => dates.reminderDates(mode, 2000, now).map((date) => date.getTime());
+  const reminders = (mode) => dates.reminderDates(mode, now).map((date) => date.getTime());
   return {
     sleeps: dates.sleepsToChristmas(now),
     season: dates.seasonAt(now),
-    openDoors: dates.ADVENT_DAYS.filter((door) => dates.canOpenDoor(door, now)).length,
+    openDoors: dates.ADVENT_DAYS.filter(
+      (door) => doorState(door, now.getFullYear(), [], now) === "ready",
+    ).length,
     midnight: now.getTime() + dates.msUntilMidnight(now),
     daily: reminders("daily"),
     weekly: reminders("weekly"),

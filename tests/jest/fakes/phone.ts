@@ -9,7 +9,10 @@ const newPhone = () => ({
   /** AsyncStorage's own default on Android. */
   databaseCapBytes: 6 * 2 ** 20,
   unreadableKeys: new Set(),
-  keysThatFailedOnce: new Set(),
+  unreadableOnce: new Set(),
+  /** On iOS: changes that are lost with the process, and listed keys whose file has gone. */
+  unsavedIndex: new Map(),
+  missingValueFiles: new Set(),
   storageLog: [],
 
   /** Paths start with `documents/` or `cache/`, below a container that iOS can move. */
@@ -17,10 +20,15 @@ const newPhone = () => ({
   folders: new Set(["documents", "cache"]),
   container: "file:///containers/first/",
   openHandles: 0,
+  /** Paths that no deletion removes. */
+  undeletable: new Set(),
 
   /** Counts every operation that changes storage or a file. */
   operations: 0,
-  /** `{ at, mode }`: the app is "cut off" there, or it fails "once", or the disk is "full". */
+  /**
+   * `{ at, mode }`: the app is "cut off" there, or that step fails "once", or from there on the
+   * disk is "broken", or it is "full" and can only delete.
+   */
   fault: null,
 
   hasPasscode: true,
@@ -43,7 +51,7 @@ const newPhone = () => ({
   scheduled: new Map(),
 
   haptics: 0,
-  appStateListeners: new Set(),
+  appStateListeners: new Set<(state: string) => void>(),
 });
 
 export const phone = newPhone();
@@ -60,6 +68,15 @@ export function diskOperation() {
   if (!hasFaultStruck() || (phone.fault.mode === "once" && index !== phone.fault.at)) return;
   throw new Error(phone.fault.mode === "full" ? "ENOSPC (No space left on device)" : "I/O error");
 }
+
+/** Deleting needs no room. */
+export function diskRemoval(path?: string) {
+  if (phone.fault?.mode === "full") phone.operations += 1;
+  else diskOperation();
+  if (phone.undeletable.has(path)) throw new Error("Operation not permitted");
+}
+
+export const isCutOff = () => phone.fault?.mode === "cut off" && phone.operations >= phone.fault.at;
 
 export function failAfter(operations, mode) {
   phone.fault = { at: phone.operations + operations, mode };

@@ -1,10 +1,9 @@
-import { startNextChristmas } from "@/src/store/familyActions";
 import { startHousekeeping } from "@/src/store/housekeeping";
 import { saveDraft } from "@/src/store/letterActions";
 import { chooseReminders, useReminders } from "@/src/store/reminderActions";
 
 import { failAfter, phone, setAppState } from "../fakes/phone";
-import { settle, setUpFamily, storedRecords } from "../family";
+import { settle, setUpFamily, storedRecords, startChristmas } from "../family";
 
 const scheduled = () =>
   [...phone.scheduled.values()].map(
@@ -30,9 +29,20 @@ test("permission is asked once, when first needed, and each choice replaces the 
   expect([scheduled(), phone.permissionDialogs]).toEqual([[], 1]);
 });
 
-test("a new season moves them to its own December", async () => {
+test("they are for the coming December, whatever the season", async () => {
   await chooseReminders("weekly");
-  await startNextChristmas(2028);
+  await startChristmas();
+  await settle();
+  expect(scheduled()).toEqual([5, 12, 19].map((day) => `${day}/12/2027 18h`));
+
+  jest.setSystemTime(new Date(2027, 11, 25, 23, 59));
+  const stop = startHousekeeping();
+  jest.advanceTimersByTime(10_000);
+  await settle();
+  expect(scheduled()).toEqual([]);
+  jest.advanceTimersByTime(60_000);
+  await settle();
+  stop();
   expect(scheduled()).toEqual([3, 10, 17, 24].map((day) => `${day}/12/2028 18h`));
 });
 

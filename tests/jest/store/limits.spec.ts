@@ -1,6 +1,5 @@
-import { startNextChristmas } from "@/src/store/familyActions";
 import { saveDraft } from "@/src/store/letterActions";
-import { useWriteQueue } from "@/src/store/persistence/writeQueue";
+import { useWaitingChanges } from "@/src/store/persistence/waitingChanges";
 import { createPostbox } from "@/src/store/postboxActions";
 import { addWish, toggleFavourite } from "@/src/store/wishActions";
 
@@ -19,6 +18,7 @@ import {
   toasts,
   wishFields,
   writeAndSeal,
+  startChristmas,
 } from "../family";
 
 const LONGEST_LINK = "https://shop.example/".padEnd(2_048, "x");
@@ -40,10 +40,10 @@ test("8 postboxes of 100 longest wishes in a 3-byte script last 10 seasons", asy
 
   for (let season = 2027; season < 2037; season += 1) {
     for (const id of ids) await writeAndSeal(id, "冬".repeat(10_000));
-    await startNextChristmas(season + 1);
+    await startChristmas();
   }
   await settle();
-  expect(useWriteQueue.getState().waiting).toEqual([]);
+  expect(useWaitingChanges.getState().waiting).toEqual([]);
   expect(storedBytes()).toBeGreaterThan(25 * 2 ** 20);
 
   await relaunch();

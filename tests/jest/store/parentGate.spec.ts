@@ -1,5 +1,5 @@
 import { onLeavingApp } from "@/src/services/appStateService";
-import { deleteAllData, startNextChristmas } from "@/src/store/familyActions";
+import { deleteAllData } from "@/src/store/familyDeletion";
 import { sealLetter } from "@/src/store/letterActions";
 import { openWishLink } from "@/src/store/linkActions";
 import {
@@ -8,13 +8,27 @@ import {
   unlockParentMode,
   useParentGate,
 } from "@/src/store/parentGate";
-import { createPostbox, deletePostbox, editPostbox, unlockList } from "@/src/store/postboxActions";
+import { createPostbox, editPostbox, unlockList } from "@/src/store/postboxActions";
+import { deletePostbox } from "@/src/store/postboxDeletion";
 import { chooseReminders } from "@/src/store/reminderActions";
 import { openSealedLetter, sendCopy } from "@/src/store/sealedLetterActions";
+import {
+  planNextChristmas,
+  returnToComingChristmas,
+  startNextChristmas,
+} from "@/src/store/seasonActions";
 import { addWish } from "@/src/store/wishActions";
 
 import { isAndroid, phone, setAppState } from "../fakes/phone";
-import { family, importPhoto, postboxFields, settle, storedRecords, wishFields } from "../family";
+import {
+  family,
+  importPhoto,
+  postboxFields,
+  settle,
+  storedRecords,
+  wishFields,
+  startChristmas,
+} from "../family";
 import { settledFamily } from "./settledFamily";
 
 let pip, juno;
@@ -28,7 +42,8 @@ const PARENT_ACTIONS = {
   "opening a link": () => openWishLink("https://shop.example/"),
   Reminders: () => chooseReminders("off"),
   "Delete Postbox": () => deletePostbox(pip, "Pip"),
-  "Start Next Christmas": () => startNextChristmas(2028),
+  "Start Next Christmas": () => startChristmas(),
+  "the way back from an early start": () => returnToComingChristmas(),
   "Delete All Data": () => deleteAllData(),
 };
 
@@ -145,7 +160,8 @@ test("a lockout is explained, and opens nothing", async () => {
 });
 
 test("asking twice for the next Christmas moves one year", async () => {
-  await Promise.all([startNextChristmas(2028), startNextChristmas(2028)]);
-  await startNextChristmas(2028);
+  const plan = await planNextChristmas();
+  await Promise.all([startNextChristmas(plan), startNextChristmas(plan)]);
+  await startNextChristmas(plan);
   expect(family().settings.currentSeason).toBe(2028);
 });

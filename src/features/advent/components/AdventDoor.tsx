@@ -12,8 +12,7 @@ import { Glyph } from "@/src/components/ui/Glyph";
 import { InkText } from "@/src/components/ui/InkText";
 import { Tappable } from "@/src/components/ui/Tappable";
 import { themed } from "@/src/components/ui/themed";
-
-export type DoorState = "locked" | "ready" | "opened";
+import type { DoorState } from "@/src/domain/seasons";
 
 type Props = {
   day: number;

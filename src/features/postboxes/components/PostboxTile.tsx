@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { radius, space, tinted } from "@/constants/theme";
 import { PostboxAvatar } from "@/src/components/PostboxAvatar";
-import { STATUS_LOOKS } from "@/src/components/postboxStatus";
+import { useStatusLook } from "@/src/components/postboxStatus";
 import { InkText } from "@/src/components/ui/InkText";
 import { StripCard } from "@/src/components/ui/StripCard";
 import { Tappable } from "@/src/components/ui/Tappable";
@@ -10,7 +10,7 @@ import { usePalette } from "@/src/components/ui/themed";
 import type { Postbox } from "@/src/domain/records";
 
 export function PostboxTile({ postbox, onPress }: { postbox: Postbox; onPress: () => void }) {
-  const { label, tone } = STATUS_LOOKS[postbox.status];
+  const { label, tone } = useStatusLook(postbox.id);
   const fill = { backgroundColor: tinted(usePalette()[tone]) };
   return (
     <StripCard tone={tone} large style={styles.tile}>

@@ -1,0 +1,9 @@
+import { useEffect } from "react";
+
+import { checkReminderPermission, useReminders } from "@/src/store/reminderActions";
+
+/** Reminders are chosen, but the device will not show them. */
+export function useAreRemindersBlocked() {
+  useEffect(() => void checkReminderPermission().catch(() => undefined), []);
+  return useReminders((reminders) => reminders.isDenied);
+}

@@ -1,0 +1,55 @@
+/** Delete All Data. The version key goes last: found alone, it says that pictures may be left. */
+import { seasonAt } from "@/src/domain/christmasDates";
+import { now } from "@/src/services/clockService";
+
+import { freshSettings, useFamily } from "./familyStore";
+import { askParentAgain, lockParentMode } from "./parentGate";
+import { SETTINGS_KEY, VERSION_KEY } from "./persistence/storageKeys";
+import * as records from "./persistence/storedRecords";
+import {
+  discardPictures,
+  hasStubbornPictures,
+  storedPictures,
+} from "./persistence/unwantedPictures";
+import { abandonImport, tidyScratchFiles } from "./pictureActions";
+import { forgetPictures } from "./pictureCleanup";
+import { rescheduleReminders } from "./reminderActions";
+import { showToast } from "./toastStore";
+
+function forgetFamily() {
+  records.resetStoredKeys(records.storedKeys());
+  forgetPictures();
+  useFamily.setState({
+    ...useFamily.getInitialState(),
+    phase: "ready",
+    settings: freshSettings(seasonAt(now())),
+  });
+  lockParentMode();
+}
+
+async function closeErasure() {
+  const isSetUpAgain = records.isStored(SETTINGS_KEY);
+  if (!hasStubbornPictures() && !isSetUpAgain) await records.saveRecords({ [VERSION_KEY]: null });
+}
+
+/** For a launch that finds the version key alone. */
+export async function finishErasing() {
+  await discardPictures(await storedPictures());
+  await closeErasure();
+}
+
+export async function deleteAllData() {
+  if (!(await askParentAgain("Delete all data"))) return false;
+  abandonImport();
+  const haveRecordsGone = await records.deleteRecords({
+    isDoomed: (key) => key !== VERSION_KEY,
+    deletePictures: await storedPictures(),
+    onCertain: forgetFamily,
+  });
+  tidyScratchFiles();
+  await Promise.all([closeErasure(), rescheduleReminders()]);
+  if (!haveRecordsGone || hasStubbornPictures()) {
+    showToast("Not everything could be deleted yet. The app will try again.");
+  }
+  return true;
+}

@@ -1,0 +1,27 @@
+/** Deletes pictures that nothing refers to. A file that will not go holds up nothing else. */
+import { picturesInFolder, withThumbnails } from "@/src/domain/pictureNames";
+import { deletePictureFiles, listPictureFiles } from "@/src/services/pictureFileService";
+
+/** Tried again with the next deletion and on foreground. After a relaunch, the sweep finds them. */
+const stubborn = new Set<string>();
+
+export const hasStubbornPictures = () => stubborn.size > 0;
+
+export const forgetStubbornPictures = () => stubborn.clear();
+
+export const storedPictures = async () => picturesInFolder(await listPictureFiles());
+
+export async function discardPictures(unwanted: string[]) {
+  const pictures = [...stubborn, ...unwanted];
+  if (pictures.length === 0) return;
+  const left = new Set(
+    await deletePictureFiles(withThumbnails(pictures)).then(
+      () => [],
+      () => storedPictures().catch(() => pictures),
+    ),
+  );
+  for (const picture of pictures) {
+    if (left.has(picture)) stubborn.add(picture);
+    else stubborn.delete(picture);
+  }
+}

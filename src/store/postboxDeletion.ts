@@ -1,0 +1,70 @@
+/**
+ * The list of postboxes cannot be rewritten on a full disk, so a deletion removes the version key
+ * with the postbox's own. While that key is missing, a listed postbox with no keys is a deleted one.
+ */
+import { SCHEMA_VERSION } from "@/src/domain/limits";
+import type { Postbox } from "@/src/domain/records";
+import { Refusal } from "@/src/domain/refusal";
+import { inSentence, isSameNickname } from "@/src/domain/text";
+
+import { existingPostbox, useFamily } from "./familyStore";
+import { askParentAgain } from "./parentGate";
+import * as keys from "./persistence/storageKeys";
+import * as records from "./persistence/storedRecords";
+import { hasStubbornPictures } from "./persistence/unwantedPictures";
+import { useWaitingChanges } from "./persistence/waitingChanges";
+import { picturesOwnedBy, sweepPictures } from "./pictureCleanup";
+
+/** Saves the list without the deleted postboxes, and only then puts the version key back. */
+export function closeDeletion(postboxes: Postbox[]) {
+  void records.saveRecords({ [keys.POSTBOXES_KEY]: postboxes });
+  void records.saveRecords({ [keys.VERSION_KEY]: SCHEMA_VERSION });
+}
+
+/** Damaged text cannot be searched for one child, so a copy that could name any child goes too. */
+const couldNameAnyChild = (key: string) =>
+  keys.ownerOf(key) === undefined && keys.canMentionPictures(key) && key !== keys.POSTBOXES_KEY;
+
+const without = <Value>(record: Record<string, Value>, isGone: (key: string) => boolean) =>
+  Object.fromEntries(Object.entries(record).filter(([key]) => !isGone(key)));
+
+function forgetPostbox(postboxId: string) {
+  const family = useFamily.getState();
+  const postboxes = family.postboxes.filter(({ id }) => id !== postboxId);
+  const isOthers = (letter: keys.LetterEntry) => letter.postboxId !== postboxId;
+  closeDeletion(postboxes);
+  useFamily.setState({
+    postboxes,
+    contents: without(family.contents, (id) => id === postboxId),
+    letters: without(family.letters, (key) => keys.ownerOf(key) === postboxId),
+    letterIndex: family.letterIndex.filter(isOthers),
+    unsavedLetters: family.unsavedLetters.filter(isOthers),
+    interruptedWish: null,
+    interruptedPostbox: null,
+  });
+}
+
+/** Resolves to false if the parent backed out, and otherwise to what is left of the postbox. */
+export async function deletePostbox(postboxId: string, typedNickname: string) {
+  const { nickname } = existingPostbox(postboxId);
+  if (!isSameNickname(nickname, typedNickname)) {
+    throw new Refusal(`Type ${inSentence(nickname)} to delete this postbox.`);
+  }
+  records.refuseIfUnreadable(keys.POSTBOXES_KEY);
+  if (!(await askParentAgain("Delete this postbox"))) return false;
+
+  const isDoomed = (key: string) =>
+    key === keys.VERSION_KEY || keys.ownerOf(key) === postboxId || couldNameAnyChild(key);
+  const { pictures, areAllKnown } = await picturesOwnedBy(existingPostbox(postboxId));
+  const wasDamaged = !areAllKnown || records.storedKeys().filter(keys.isSetAside).some(isDoomed);
+  const haveRecordsGone = await records.deleteRecords({
+    isDoomed,
+    deletePictures: pictures,
+    onCertain: () => forgetPostbox(postboxId),
+  });
+  // What its damaged or unreadable records mentioned is a stray now.
+  if (wasDamaged) await sweepPictures();
+  if (!haveRecordsGone) return "records";
+  if (hasStubbornPictures()) return "pictures";
+  return useWaitingChanges.getState().isStuck ? "nickname" : "nothing";
+}
