@@ -11,8 +11,9 @@ const path = require("node:path");
 const DATABASE_CAP_MB = 256;
 
 // Android drops an app's whole cloud backup past 25 MB, so the cloud takes the letters (the
-// database) alone. A device-to-device transfer has no cap and takes the pictures too.
-const LETTERS = `<include domain="database" path="." />`;
+// database) and a folder of thumbnails that src/store/thumbnailBackup.ts keeps small enough.
+// A device-to-device transfer has no cap and takes the pictures too.
+const LETTERS = `<include domain="database" path="." /><include domain="file" path="thumbnail-backup" />`;
 const PICTURES = `<include domain="file" path="pictures" />`;
 const TRANSFER_PICTURES = `<include domain="file" path="pictures" requireFlags="deviceToDeviceTransfer" />`;
 const BACKUP_RULES = {

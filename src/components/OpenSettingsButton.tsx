@@ -1,7 +1,13 @@
 import { openDeviceSettings } from "@/src/services/deviceSettingsService";
+import { askForParent, isParentModeStillOpen } from "@/src/store/parentGate";
 import { attempt } from "@/src/store/toastStore";
 
 import { ActionButton } from "./ui/ActionButton";
+
+/** It leaves the app, which a child may not do alone. */
+async function openForParent() {
+  if (isParentModeStillOpen() || (await askForParent("Open Settings"))) await openDeviceSettings();
+}
 
 export function OpenSettingsButton() {
   return (
@@ -9,7 +15,7 @@ export function OpenSettingsButton() {
       label="Open Settings"
       icon="cog-outline"
       outlined
-      onPress={() => attempt(openDeviceSettings)}
+      onPress={() => attempt(openForParent)}
     />
   );
 }

@@ -1,15 +1,14 @@
 import { imageSize } from "image-size";
 
-import { isCutOff, type ByteSource } from "./pictureEndings";
-import {
-  MAX_PICTURE_BYTES,
-  MAX_PICTURE_PIXELS,
-  PictureProblem,
-  type PictureProblemKind,
-} from "./pictureProblems";
+import { MAX_PICTURE_BYTES, MAX_PICTURE_PIXELS, PictureProblem } from "./pictureProblems";
+
+export type ByteSource = { size: number; readStart: (length: number) => Promise<Uint8Array> };
+
+export type PictureHeader = ReturnType<typeof imageSize>;
 
 // Enough to get past a camera's metadata to the picture's size.
 const HEAD_BYTES = 1024 * 1024;
+const WEBP_HEAD_BYTES = 64;
 
 function headerOf(head: Uint8Array) {
   try {
@@ -19,21 +18,27 @@ function headerOf(head: Uint8Array) {
   }
 }
 
-/**
- * Refuses a file by its bytes, before anything is decoded; its name plays no part.
- * Returns the cause to give if the device's decoder then fails on it.
- */
-export async function inspectPicture(file: ByteSource): Promise<PictureProblemKind> {
+/** Refuses only what is too big to try. Whether it is a picture is for the decoder to say. */
+export async function inspectPicture(file: ByteSource) {
   if (file.size === 0) throw new PictureProblem("empty");
   if (file.size > MAX_PICTURE_BYTES) throw new PictureProblem("tooManyBytes");
-
-  const head = await file.read(0, HEAD_BYTES);
-  const header = headerOf(head);
+  const header = headerOf(await file.readStart(HEAD_BYTES));
   if (header && header.width * header.height > MAX_PICTURE_PIXELS) {
     throw new PictureProblem("tooManyPixels");
   }
-  if (await isCutOff(file, head)) throw new PictureProblem("cutOff");
+  return header;
+}
 
-  if (!header) return "notAPicture";
-  return /^(hei|hev|mif)/.test(header.type ?? "") ? "unreadableHeic" : "unreadable";
+/** All that is known about a file on which the decoder failed. */
+export function undecodableProblem(header: PictureHeader | undefined) {
+  if (!header) return new PictureProblem("notAPicture");
+  const isHeic = /^(hei|hev)/.test(header.type ?? "");
+  return new PictureProblem(isHeic ? "unreadableHeic" : "unreadable");
+}
+
+/** Android ignores a failed encode, and leaves a file that is empty or shorter than it says. */
+export async function isWholeEncode(file: ByteSource) {
+  const head = file.size > 0 ? await file.readStart(WEBP_HEAD_BYTES) : new Uint8Array();
+  if (headerOf(head)?.type !== "webp") return false;
+  return new DataView(head.buffer, head.byteOffset).getUint32(4, true) + 8 <= file.size;
 }

@@ -63,6 +63,14 @@ export type AdventContent = { day: number; type: "activity" | "kindness" | "joke
 /** The wish editor's fields, as typed. */
 export type WishFields = Omit<FrozenWish, "link"> & { link: string };
 
+export const BLANK_WISH: WishFields = {
+  title: "",
+  note: "",
+  favourite: false,
+  link: "",
+  picturePath: null,
+};
+
 /** The wish being edited while the picker is open, in case Android restarts the app. */
 export type InterruptedWish = { postboxId: string; wishId: string | null; fields: WishFields };
 

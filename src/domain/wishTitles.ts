@@ -1,6 +1,6 @@
+/** A picture brings a title, so that a whole list can be made without spelling. */
 import { isPictureFile } from "./pictureNames";
-import type { FrozenWish, WishFields } from "./records";
-import { isBlank } from "./text";
+import type { FrozenWish } from "./records";
 import { toyOf, TOYS } from "./toys";
 
 type Titled = Pick<FrozenWish, "title" | "picturePath">;
@@ -11,19 +11,22 @@ const NUMBERED = /^My wish \d+$/;
 export const isUnnamedPhoto = ({ title, picturePath }: Titled) =>
   isPictureFile(picturePath) && NUMBERED.test(title);
 
-function suggestedTitle(picturePath: string, position: number) {
+/** Records do not say who wrote a title, so one that the app could have given counts as its own. */
+export function typedTitleOf({ title, picturePath }: Titled) {
   const toy = toyOf(picturePath);
-  return toy ? TOYS[toy] : `My wish ${position}`;
+  return NUMBERED.test(title) || (toy && title === TOYS[toy]) ? "" : title;
 }
 
-/**
- * Sets a wish's picture. It brings a title too, unless the child has typed one, so that a whole
- * list can be made without spelling.
- */
-export function withPicture(fields: WishFields, picturePath: string | null, position: number) {
-  const wasSuggested =
-    fields.picturePath !== null && fields.title === suggestedTitle(fields.picturePath, position);
-  const needsTitle = picturePath !== null && (isBlank(fields.title) || wasSuggested);
-  const title = needsTitle ? suggestedTitle(picturePath, position) : fields.title;
-  return { ...fields, picturePath, title };
+/** `own` is the wish as it was saved, if it was, and is one of `wishes`. */
+export function automaticTitle(picturePath: string | null, wishes: Titled[], own?: Titled) {
+  const toy = toyOf(picturePath);
+  if (toy) return TOYS[toy];
+  const keepsItsNumber = picturePath !== null || own?.picturePath === null;
+  if (own && NUMBERED.test(own.title) && keepsItsNumber) return own.title;
+  if (picturePath === null) return "";
+
+  const taken = new Set(wishes.map(({ title }) => title));
+  let number = (own ? wishes.indexOf(own) : wishes.length) + 1;
+  while (taken.has(`My wish ${number}`)) number += 1;
+  return `My wish ${number}`;
 }

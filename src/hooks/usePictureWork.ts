@@ -1,59 +1,39 @@
 import { useEffect, useRef, useState } from "react";
 
-import { PictureProblem } from "@/src/domain/pictureProblems";
-import { abandonImport } from "@/src/store/pictureActions";
-import { releasePictures } from "@/src/store/pictureCleanup";
+import type { Refusal } from "@/src/domain/refusal";
+import { forgetForms } from "@/src/store/interruptedForms";
+import { explainFailure } from "@/src/store/pictureActions";
+import { endJob, isWanted, startJob, type PictureJob } from "@/src/store/pictureJobs";
 
 export type PictureWork = ReturnType<typeof usePictureWork>;
 
-/**
- * An editor's picture while it is being imported or trimmed. A picture that the editor lets go
- * of is released, and so deleted unless a saved record has it.
- */
-export function usePictureWork(
-  picture: string | null,
-  onPicture: (picture: string | null) => void,
-  postboxId: string | null,
-) {
-  const job = useRef<object | null>(null);
-  const [isBusy, setIsBusy] = useState(false);
-  const [problem, setProblem] = useState<PictureProblem>();
+/** An editor's one picture job, and what went wrong with the last. */
+export function usePictureWork() {
+  const current = useRef<PictureJob>(null);
+  const [status, setStatus] = useState<{ isBusy: boolean; problem?: Refusal }>({ isBusy: false });
 
-  useEffect(() => () => releasePictures([picture], postboxId), [picture, postboxId]);
-  useEffect(() => abandonImport, []);
+  // The stored form stays: this also runs when Android destroys the screen behind the picker.
+  useEffect(() => () => void (current.current && endJob(current.current)), []);
 
-  const finish = (found?: PictureProblem) => {
-    job.current = null;
-    setIsBusy(false);
-    setProblem(found);
-  };
-  const stop = () => {
-    abandonImport();
-    finish();
+  const finish = (problem?: Refusal) => {
+    if (current.current) {
+      endJob(current.current);
+      forgetForms();
+    }
+    current.current = null;
+    setStatus({ isBusy: false, problem });
   };
 
   return {
-    isBusy,
-    problem,
-    stop,
-    replace: (next: string | null) => {
-      stop();
-      onPicture(next);
-    },
-    /** Resolves to whether the job ran to its end, without being stopped. */
-    run: async (make: () => Promise<string | null>) => {
-      if (job.current) return false;
-      const mine = {};
-      job.current = mine;
-      setIsBusy(true);
-      setProblem(undefined);
-      const outcome = await make().catch((error: unknown) =>
-        error instanceof PictureProblem ? error : new PictureProblem("notSaved"),
-      );
-      if (job.current !== mine) return false;
-      if (typeof outcome === "string") onPicture(outcome);
-      finish(outcome instanceof PictureProblem ? outcome : undefined);
-      return true;
+    ...status,
+    stop: () => finish(),
+    run: async (work: (job: PictureJob) => Promise<unknown>) => {
+      finish();
+      const job = startJob();
+      current.current = job;
+      setStatus({ isBusy: true });
+      const problem = await work(job).then(() => undefined, explainFailure);
+      if (isWanted(job)) finish(problem);
     },
   };
 }

@@ -5,13 +5,17 @@ import type { Route } from "./routes";
 
 /** Setup's second step, or a form that Android cut off. */
 function unfinishedRoutes(): Route[] {
-  const { interruptedWish, postboxes } = useFamily.getState();
+  const { interruptedWish, interruptedPostbox, postboxes } = useFamily.getState();
   if (interruptedWish) {
     const { postboxId, wishId } = interruptedWish;
     return [
       { name: "ChildHub", params: { postboxId } },
       { name: "WishEditor", params: { postboxId, wishId, startWith: "interruptedPick" } },
     ];
+  }
+  if (interruptedPostbox) {
+    const postboxId = interruptedPostbox.postboxId ?? undefined;
+    return [{ name: "PostboxForm", params: { postboxId, startWith: "interruptedPick" } }];
   }
   const hasJustSetUp = postboxes.length === 0 && isParentModeStillOpen();
   return hasJustSetUp ? [{ name: "PostboxForm", params: { isSetupStep: true } }] : [];

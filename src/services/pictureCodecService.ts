@@ -1,51 +1,39 @@
+/** Decodes upright at a bounded size, and encodes anew, which leaves all metadata behind. */
 import { ImageManipulator, SaveFormat, type ImageRef } from "expo-image-manipulator";
 
-import { PictureProblem, type PictureProblemKind } from "@/src/domain/pictureProblems";
 import { cropWithin, type Trim } from "@/src/domain/pictureTrim";
 
-// WebP keeps transparency, which JPEG would turn black. docs/performance.md measures the qualities.
-const PICTURE = { side: 1600, quality: 0.75 };
-const THUMBNAIL = { side: 320, quality: 0.7 };
+/** A picture in memory, which its owner must release. */
+export type Bitmap = ImageRef;
 
-export type Rendition = "picture" | "thumbnail";
+type Context = ReturnType<typeof ImageManipulator.manipulate>;
 
-type Job = {
-  address: string;
-  trim?: Trim;
-  /** The cause to give if the device cannot decode it. */
-  undecodable: PictureProblemKind;
-  /** Takes over each encoded scratch file. */
-  keep: (scratchAddress: string, rendition: Rendition) => Promise<void>;
-};
+const within = (side: number) => ({ maxWidth: side, maxHeight: side });
 
-/** Decodes upright at a bounded size, and encodes anew, which leaves all metadata behind. */
-export async function encodePicture({ address, trim, undecodable, keep }: Job) {
-  const refs: { release: () => void }[] = [];
-  function releasedLater<Ref extends { release: () => void }>(ref: Ref) {
-    refs.push(ref);
-    return ref;
-  }
-  const within = (side: number, source: string | ImageRef) =>
-    releasedLater(ImageManipulator.manipulate(source, { maxWidth: side, maxHeight: side }));
+const render = (context: Context) => context.renderAsync().finally(() => context.release());
 
-  async function save(image: ImageRef, quality: number, rendition: Rendition) {
-    const { uri } = await image.saveAsync({ format: SaveFormat.WEBP, compress: quality });
-    await keep(uri, rendition);
-  }
+/** Undefined if the device cannot decode it. It is never enlarged. */
+export async function decodeBitmap(address: string, side: number) {
+  const context = ImageManipulator.manipulate(address, within(side));
+  const bitmap = await render(context).catch(() => undefined);
+  if (bitmap?.width && bitmap.height) return bitmap;
+  bitmap?.release();
+  return undefined;
+}
 
+/** A new bitmap of the framed part. It is shrunk before it is turned, which takes less memory. */
+export async function cutBitmap(source: Bitmap, { frame, quarterTurns }: Trim, side: number) {
+  const crop = cropWithin(frame, source);
+  const isWhole = crop.width === source.width && crop.height === source.height;
+  const part = isWhole ? source : await render(ImageManipulator.manipulate(source).crop(crop));
   try {
-    const decoding = within(PICTURE.side, address);
-    if (trim?.quarterTurns) decoding.rotate(trim.quarterTurns * 90);
-    let image = await decoding.renderAsync().then(releasedLater, () => undefined);
-    if (!image?.width || !image.height) throw new PictureProblem(undecodable);
-    if (trim) {
-      // Measured after the turn, in which iOS can lose a pixel.
-      image = releasedLater(await decoding.crop(cropWithin(trim.frame, image)).renderAsync());
-    }
-    await save(image, PICTURE.quality, "picture");
-    const thumbnail = releasedLater(await within(THUMBNAIL.side, image).renderAsync());
-    await save(thumbnail, THUMBNAIL.quality, "thumbnail");
+    const context = ImageManipulator.manipulate(part, within(side));
+    return await render(quarterTurns ? context.rotate(quarterTurns * 90) : context);
   } finally {
-    for (const ref of refs) ref.release();
+    if (part !== source) part.release();
   }
 }
+
+/** The address of a scratch file. WebP keeps transparency, which JPEG would turn black. */
+export const encodeBitmap = async (bitmap: Bitmap, quality: number) =>
+  (await bitmap.saveAsync({ format: SaveFormat.WEBP, compress: quality })).uri;

@@ -1,30 +1,60 @@
-/** The app's own picture folder. Callers know file names only: iOS moves the folder on updates. */
+/** The app's own picture folders. Callers know file names only: iOS moves them on updates. */
 import { Directory, File, Paths } from "expo-file-system";
 import { Image } from "expo-image";
+import { Platform } from "react-native";
 
-const folder = () => new Directory(Paths.document, "pictures");
+const pictures = () => new Directory(Paths.document, "pictures");
+// Named in plugins/withAndroidLetterStorage.js. After a cloud restore it is all that there is.
+const backup = () => new Directory(Paths.document, "thumbnail-backup");
 
-export async function pictureAddress(name: string) {
-  const file = new File(folder(), name);
-  return file.exists ? file.uri : null;
-}
+/** An iOS backup takes the pictures themselves. */
+export const NEEDS_THUMBNAIL_BACKUP = Platform.OS === "android";
 
-export async function listPictureFiles() {
-  const pictures = folder();
-  return pictures.exists ? pictures.list().map((entry) => entry.name) : [];
-}
+const folders = () => (NEEDS_THUMBNAIL_BACKUP ? [pictures(), backup()] : [pictures()]);
+const namesIn = (folder: Directory) => (folder.exists ? folder.list().map(({ name }) => name) : []);
 
-export async function keepPictureFile(scratchAddress: string, name: string) {
-  const pictures = folder();
-  pictures.create({ idempotent: true });
-  await new File(scratchAddress).move(new File(pictures, name));
-}
-
-export async function deletePictureFiles(names: string[]) {
-  const pictures = folder();
-  for (const name of names) {
-    const file = new File(pictures, name);
-    if (file.exists) file.delete();
+function findFile(name: string) {
+  for (const folder of folders()) {
+    const file = new File(folder, name);
+    if (file.exists) return file;
   }
-  await Image.clearMemoryCache();
+  return undefined;
+}
+
+export const pictureAddress = async (name: string) => findFile(name)?.uri ?? null;
+
+export const pictureBytes = (name: string) => findFile(name)?.size;
+
+export const listPictureFiles = async () => [...new Set(folders().flatMap(namesIn))];
+
+function placeIn(folder: Directory, name: string) {
+  folder.create({ idempotent: true });
+  return new File(folder, name);
+}
+
+export const keepPictureFile = async (scratchAddress: string, name: string) =>
+  new File(scratchAddress).move(placeIn(pictures(), name));
+
+/** Tries every file, and then rejects if any would not go. */
+export async function deletePictureFiles(names: string[]) {
+  const files = folders().flatMap((folder) => names.map((name) => new File(folder, name)));
+  const deletions = files.map(async (file) => file.exists && file.delete());
+  await Promise.all([...deletions, Image.clearMemoryCache()]);
+}
+
+export const listBackedUpFiles = () => namesIn(backup());
+
+// These two are synchronous, so that a deletion cannot come between the look and the copy.
+
+export function addToBackup(name: string) {
+  const [file, copy] = [new File(pictures(), name), placeIn(backup(), name)];
+  // A copy that was cut off is shorter.
+  if (file.exists && copy.size !== file.size) file.copySync(copy, { overwrite: true });
+}
+
+export function takeOutOfBackup(name: string) {
+  const [file, copy] = [placeIn(pictures(), name), new File(backup(), name)];
+  if (!copy.exists) return;
+  if (file.exists) copy.delete();
+  else copy.moveSync(file);
 }

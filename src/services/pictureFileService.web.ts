@@ -23,3 +23,6 @@ export const deletePictureFiles: typeof Phone.deletePictureFiles = async (names)
     addresses.delete(name);
   }
 };
+
+// A browser has no backup.
+export const NEEDS_THUMBNAIL_BACKUP = false;

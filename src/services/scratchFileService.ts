@@ -1,38 +1,59 @@
 /** The copies that the picker and the manipulator leave in the cache. */
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 
-import type { ByteSource } from "@/src/domain/pictureEndings";
+import type { ByteSource } from "@/src/domain/pictureInspection";
 
-const SCRATCH_FOLDERS = ["ImagePicker", "ImageManipulator"];
+const PICKER_FOLDER = "ImagePicker";
+const SCRATCH_FOLDERS = [PICKER_FOLDER, "ImageManipulator"];
 // Below this, a failure is most likely the disk's, whatever the error says.
 const NEARLY_FULL_BYTES = 20 * 1024 * 1024;
 
 export async function openScratchFile(address: string): Promise<ByteSource> {
   const file = new File(address);
   const { size } = file;
-  const read = async (offset: number, length: number) => {
+  const readStart = async (length: number) => {
     // `File.slice` would load the whole file.
     const handle = file.open(FileMode.ReadOnly);
     try {
-      handle.offset = offset;
-      return await handle.readBytes(Math.min(length, size - offset));
+      return await handle.readBytes(Math.min(length, size));
     } finally {
       handle.close();
     }
   };
-  return { size, read };
+  return { size, readStart };
 }
 
-export function discardScratchFile(address: string) {
-  const file = new File(address);
-  if (file.exists) file.delete();
+/** Resolves to the copy's address. */
+export async function copyToScratch(address: string, name: string) {
+  const folder = new Directory(Paths.cache, PICKER_FOLDER);
+  folder.create({ idempotent: true });
+  const copy = new File(folder, name);
+  await new File(address).copy(copy);
+  return copy.uri;
 }
+
+function ifItWillGo(remove: () => void) {
+  try {
+    remove();
+  } catch {
+    // It holds nothing up, and the next import or launch tries again.
+  }
+}
+
+export const discardScratchFile = (address: string) =>
+  ifItWillGo(() => {
+    // Android hands over a file of unknown type uncopied, as a content address. That is not ours.
+    const file = address.startsWith("file:") ? new File(address) : undefined;
+    if (file?.exists) file.delete();
+  });
 
 /** A picker's copy can hold where the photo was taken, and neither library deletes any. */
 export function emptyScratchFolders() {
   for (const name of SCRATCH_FOLDERS) {
-    const folder = new Directory(Paths.cache, name);
-    if (folder.exists) folder.delete();
+    ifItWillGo(() => {
+      const folder = new Directory(Paths.cache, name);
+      for (const entry of folder.exists ? folder.list() : []) ifItWillGo(() => entry.delete());
+    });
   }
 }
 

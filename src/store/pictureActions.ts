@@ -1,96 +1,128 @@
-/** One picture job at a time. The picture it makes is held until the editor releases it. */
-import { create } from "zustand";
+/** The steps of a picture job. Each resolves to nothing once its job has been stopped. */
+import pLimit from "p-limit";
 
-import { pictureFileName } from "@/src/domain/pictureNames";
+import { pictureFileName, thumbnailOf } from "@/src/domain/pictureNames";
 import { PictureProblem } from "@/src/domain/pictureProblems";
-import type { Trim } from "@/src/domain/pictureTrim";
+import type { Extent, Trim } from "@/src/domain/pictureTrim";
+import { Refusal } from "@/src/domain/refusal";
 import { newId } from "@/src/services/idService";
-import { pickPhoto, takeInterruptedPhoto, type PhotoSource } from "@/src/services/pickerService";
-import { importPhoto, importTrimmed } from "@/src/services/pictureImportService";
-import * as scratch from "@/src/services/scratchFileService";
+import * as picker from "@/src/services/pickerService";
+import type { Bitmap } from "@/src/services/pictureCodecService";
+import { pictureAddress } from "@/src/services/pictureFileService";
+import { decodeOriginal, importCut, importPhoto } from "@/src/services/pictureImportService";
+import { copyToScratch, isDiskFull } from "@/src/services/scratchFileService";
 
-import { useFamily } from "./familyStore";
+import { askForParent } from "./parentGate";
+import { usePhotoBatches } from "./photoBatchStore";
 import { holdPicture, releasePictures } from "./pictureCleanup";
+import {
+  endJob,
+  forgetJobs,
+  giveCopies,
+  isWanted,
+  startJob,
+  tidyScratchFiles,
+  type PictureJob,
+} from "./pictureJobs";
 
-export const usePictureJob = create<{ wanted: string | null; decoding: Promise<unknown> }>(() => ({
-  /** The name that the job in hand will give its picture. */
-  wanted: null,
-  decoding: Promise.resolve(),
-}));
+// Two large photos in memory at once could get the app closed.
+const oneAtATime = pLimit(1);
 
-const isWanted = (name: string) => usePictureJob.getState().wanted === name;
+const inTurn = <Result>(job: PictureJob, decode: () => Promise<Result>) =>
+  oneAtATime(() => (isWanted(job) ? decode() : undefined));
 
-/** A cloud photo may never arrive. Whatever the job still makes is deleted. */
-export const abandonImport = () => usePictureJob.setState({ wanted: null });
-
-export function tidyScratchFiles() {
-  // The copy in use, or one that Android is about to hand back, must stay.
-  if (usePictureJob.getState().wanted || useFamily.getState().interruptedWish) return;
-  try {
-    scratch.emptyScratchFolders();
-  } catch {
-    // The next import or launch tries again.
-  }
+/** Stops every job. It touches no file, so `tidyScratchFiles` has to follow. */
+export function abandonImport() {
+  forgetJobs();
+  usePhotoBatches.setState({}, true);
 }
 
-/** Two large photos in memory at once could get the app closed. */
-function afterEarlierDecoding(name: string, decode: () => Promise<void>) {
-  const turn = usePictureJob
-    .getState()
-    .decoding.then(() => (isWanted(name) ? decode() : undefined));
-  usePictureJob.setState({ decoding: turn.catch(() => undefined) });
-  return turn;
-}
-
-function explain(error: unknown) {
-  const known = error instanceof PictureProblem ? error : new PictureProblem("notSaved");
+/** What to tell the family about a step that failed. */
+export function explainFailure(error: unknown): Refusal {
+  if (error instanceof Refusal && !(error instanceof PictureProblem)) return error;
+  const known = error instanceof PictureProblem ? error : new PictureProblem("notSaved", error);
   const mayBeTheDisk = ["notSaved", "notFetched", "noCamera"].includes(known.kind);
-  const cause = error instanceof PictureProblem ? error.cause : error;
-  return mayBeTheDisk && scratch.isDiskFull(cause) ? new PictureProblem("diskFull") : known;
+  return mayBeTheDisk && isDiskFull(known.cause) ? new PictureProblem("diskFull") : known;
 }
 
-/** Resolves to the new picture's name, or null if the job was cancelled or abandoned. */
-async function runJob(make: (name: string) => Promise<boolean>) {
+async function takeCopies(job: PictureJob, arriving: Promise<string[]>) {
+  // A stopped job has been tidied up after already, and the picker may have written since.
+  const addresses = await arriving.finally(tidyScratchFiles);
+  giveCopies(job, addresses);
+  return isWanted(job) ? addresses : [];
+}
+
+/** The picker's copies, which last as long as `job`. A child is never asked for a permission. */
+export async function pickPhotos(job: PictureJob, source: picker.PhotoSource, most = 1) {
+  const needsParent = source === "camera" && (await picker.wouldCameraAsk());
+  if (needsParent && !(await askForParent("Allow the camera"))) return [];
+  return isWanted(job) ? takeCopies(job, picker.pickPhotos(source, most)) : [];
+}
+
+export const resumeInterruptedPick = (job: PictureJob) =>
+  takeCopies(job, picker.takeInterruptedPhotos());
+
+/** A copy to cut from, which outlasts the stored picture being replaced by a cut. */
+export async function copyStoredPicture(job: PictureJob, name: string) {
+  const address = (await pictureAddress(name)) ?? (await pictureAddress(thumbnailOf(name)));
+  if (address === null) throw new PictureProblem("missing");
+  const [copy] = await takeCopies(job, Promise.all([copyToScratch(address, newId())]));
+  return copy;
+}
+
+/** The picture is held until whoever asked for it releases it. */
+async function makePicture(job: PictureJob, make: (name: string) => Promise<Extent>) {
   const name = pictureFileName(newId());
-  usePictureJob.setState({ wanted: name });
   holdPicture(name);
-  let isKept = false;
+  let picture;
   try {
-    isKept = (await make(name)) && isWanted(name);
-    return isKept ? name : null;
-  } catch (error) {
-    if (isWanted(name)) throw explain(error);
-    return null;
+    const size = await inTurn(job, () => make(name));
+    picture = size && isWanted(job) ? { name, size } : undefined;
+    return picture;
   } finally {
-    if (!isKept) releasePictures([name], null);
-    if (isWanted(name)) abandonImport();
+    if (!picture) releasePictures([name], null);
     tidyScratchFiles();
   }
 }
 
-const importFrom = (pick: () => Promise<string | null>) =>
-  runJob(async (name) => {
-    const address = await pick();
-    if (address === null) return false;
-    try {
-      await afterEarlierDecoding(name, () => importPhoto(address, name));
-      return true;
-    } finally {
-      scratch.discardScratchFile(address);
-    }
+export const keepPhoto = (job: PictureJob, address: string) =>
+  makePicture(job, (name) => importPhoto(address, name));
+
+export const keepCut = (job: PictureJob, original: Bitmap, trim: Trim) =>
+  makePicture(job, (name) => importCut(original, trim, name));
+
+export async function openOriginal(job: PictureJob, address: string) {
+  const bitmap = await inTurn(job, () => decodeOriginal(address));
+  if (isWanted(job)) return bitmap;
+  bitmap?.release();
+  return undefined;
+}
+
+/** Waits for a cut that is still being made from it. */
+export const closeOriginal = (bitmap: Bitmap) => void oneAtATime(() => bitmap.release());
+
+// Kept until their callers have moved to ./pictureJobs and tests/jest/pictureSteps.ts.
+export { tidyScratchFiles };
+
+async function inJob(work: (job: PictureJob) => Promise<{ name: string } | undefined | "">) {
+  const job = startJob();
+  try {
+    return ((await work(job)) || undefined)?.name ?? null;
+  } catch (error) {
+    throw explainFailure(error);
+  } finally {
+    endJob(job);
+  }
+}
+
+export const choosePhoto = (source: picker.PhotoSource) =>
+  inJob(async (job) => {
+    const [address] = await pickPhotos(job, source);
+    return address && keepPhoto(job, address);
   });
 
-/** `beforePicker` saves whatever must survive Android restarting the app behind the picker. */
-export const choosePhoto = (source: PhotoSource, beforePicker?: Promise<unknown>) =>
-  importFrom(async () => {
-    await beforePicker;
-    return pickPhoto(source);
-  });
-
-export const resumeInterruptedPhoto = () => importFrom(takeInterruptedPhoto);
-
-export const trimPicture = (original: string, trim: Trim) =>
-  runJob(async (name) => {
-    await afterEarlierDecoding(name, () => importTrimmed(original, trim, name));
-    return true;
+export const trimPicture = (name: string, trim: Trim) =>
+  inJob(async (job) => {
+    const original = await openOriginal(job, (await copyStoredPicture(job, name)) ?? "");
+    return original && keepCut(job, original, trim).finally(() => closeOriginal(original));
   });

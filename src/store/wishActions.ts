@@ -1,25 +1,20 @@
 import { acceptWish, fullListProblem, refuseIf } from "@/src/domain/inputRules";
-import type { InterruptedWish, Wish, WishFields } from "@/src/domain/records";
+import type { Wish, WishFields } from "@/src/domain/records";
 import { Refusal } from "@/src/domain/refusal";
 import { isBlank } from "@/src/domain/text";
 import { now } from "@/src/services/clockService";
 import { newId } from "@/src/services/idService";
 
-import { editableContents, updateContents, useFamily } from "./familyStore";
-import { INTERRUPTED_WISH_KEY, wishesKey } from "./persistence/storageKeys";
+import { editableContents, updateContents } from "./familyStore";
+import { wishesKey } from "./persistence/storageKeys";
 import { refuseIfUnreadable, saveRecords } from "./persistence/storedRecords";
 import { releasePictures } from "./pictureCleanup";
 
 function saveWishes(postboxId: string, inOrder: Wish[]) {
-  const before = editableContents(postboxId).wishes;
   // A wish that stays as it was keeps its identity, so its card is not drawn again.
   const wishes = inOrder.map((wish, order) => (wish.order === order ? wish : { ...wish, order }));
   void saveRecords({ [wishesKey(postboxId)]: wishes });
   updateContents(postboxId, { wishes });
-
-  const kept = new Set(wishes.map((wish) => wish.picturePath));
-  const dropped = before.map((wish) => wish.picturePath).filter((path) => !kept.has(path));
-  releasePictures(dropped, postboxId);
 }
 
 function findWish(postboxId: string, wishId: string) {
@@ -39,6 +34,7 @@ function changeWish(postboxId: string, wishId: string, change: (wish: Wish) => P
   const { wish, others, at } = findWish(postboxId, wishId);
   const changed = { ...wish, ...change(wish), updatedAt: now().toISOString() };
   saveWishes(postboxId, insertedAt(others, at, changed));
+  if (changed.picturePath !== wish.picturePath) releasePictures([wish.picturePath], postboxId);
 }
 
 /** Also asked before the editor opens, so that nobody types a wish that cannot be kept. */
@@ -57,7 +53,7 @@ export function addWish(postboxId: string, fields: WishFields) {
 }
 
 export const editWish = (postboxId: string, wishId: string, fields: WishFields) =>
-  changeWish(postboxId, wishId, () => acceptWish(fields));
+  changeWish(postboxId, wishId, ({ link }) => acceptWish(fields, link));
 
 /** One write for all of them. A blank title keeps the old one, and a bad one changes nothing. */
 export function renameWishes(postboxId: string, titlesByWishId: Record<string, string>) {
@@ -66,8 +62,9 @@ export function renameWishes(postboxId: string, titlesByWishId: Record<string, s
   const renamed = wishes.map((wish) => {
     const typed = titlesByWishId[wish.id] ?? "";
     if (isBlank(typed)) return wish;
-    const { title } = acceptWish({ ...wish, title: typed, note: "", link: "" });
-    return title === wish.title ? wish : { ...wish, title, updatedAt };
+    const fields = { ...wish, title: typed, note: "", link: wish.link ?? "" };
+    const { title, link } = acceptWish(fields, wish.link);
+    return title === wish.title && link === wish.link ? wish : { ...wish, title, link, updatedAt };
   });
   if (renamed.some((wish, at) => wish !== wishes[at])) saveWishes(postboxId, renamed);
 }
@@ -80,12 +77,8 @@ export function moveWish(postboxId: string, wishId: string, to: number) {
   saveWishes(postboxId, insertedAt(others, Math.max(to, 0), wish));
 }
 
-export const deleteWish = (postboxId: string, wishId: string) =>
-  saveWishes(postboxId, findWish(postboxId, wishId).others);
-
-/** Kept only while the picker or camera is open; `null` forgets it. */
-export function rememberInterruptedWish(interruptedWish: InterruptedWish | null) {
-  useFamily.setState({ interruptedWish });
-
-  return saveRecords({ [INTERRUPTED_WISH_KEY]: interruptedWish });
+export function deleteWish(postboxId: string, wishId: string) {
+  const { wish, others } = findWish(postboxId, wishId);
+  saveWishes(postboxId, others);
+  releasePictures([wish.picturePath], postboxId);
 }

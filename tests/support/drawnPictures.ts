@@ -37,11 +37,11 @@ export async function quartersOf(file: Buffer) {
   };
 }
 
-/** As a camera stores it: pixels that show `quarters` only once the EXIF orientation is applied. */
-export async function cameraPhoto(width: number, height: number, orientation = 1) {
+/** As a camera stores it: pixels that show the drawing only once the EXIF orientation is applied. */
+export async function cameraPhoto(width: number, height: number, orientation = 1, draw = quarters) {
   const turn = [0, 0, 180, 180, 270, 270, 90, 90][orientation - 1];
   const isMirrored = [2, 4, 5, 7].includes(orientation);
-  const mirrored = await quarters(width, height).flop(isMirrored).png().toBuffer();
+  const mirrored = await draw(width, height).flop(isMirrored).png().toBuffer();
   return sharp(mirrored)
     .rotate(turn)
     .withExif({
@@ -93,4 +93,21 @@ export async function heicLookalike() {
     .replace("av01", "hvc1")
     .replace("av1C", "hvcC");
   return Buffer.from(relabelled, "latin1");
+}
+
+/** Its pixels are found by their offset, so the box around them may have any name. */
+export async function avifWithoutMdat(width: number, height: number) {
+  const file = await quarters(width, height).avif().toBuffer();
+  return Buffer.from(file.toString("latin1").replace("mdat", "free"), "latin1");
+}
+
+/** Red rises from left to right and green from top to bottom, so a pixel tells where it was. */
+export function gradient(width: number, height: number) {
+  const SIDE = 256;
+  const pixels = Buffer.alloc(SIDE * SIDE * 3).map(
+    (_, at) => [(at / 3) % SIDE, Math.floor(at / 3 / SIDE), 128][at % 3] ?? 0,
+  );
+  return sharp(pixels, { raw: { width: SIDE, height: SIDE, channels: 3 } }).resize(width, height, {
+    fit: "fill",
+  });
 }

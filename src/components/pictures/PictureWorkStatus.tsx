@@ -1,5 +1,6 @@
 import { ActivityIndicator } from "react-native";
 
+import { isPermissionRefusal } from "@/src/domain/pictureProblems";
 import type { PictureWork } from "@/src/hooks/usePictureWork";
 
 import { OpenSettingsButton } from "../OpenSettingsButton";
@@ -7,6 +8,7 @@ import { ActionButton } from "../ui/ActionButton";
 import { ButtonRow } from "../ui/ButtonRow";
 import { InkText } from "../ui/InkText";
 import { Notice } from "../ui/Notice";
+import { Revealed } from "../ui/ScrollArea";
 import { usePalette } from "../ui/themed";
 
 /** `alternative` points to the built-in pictures, for when the camera or photos are refused. */
@@ -16,18 +18,25 @@ export function PictureWorkStatus({ work: { isBusy, problem, stop }, alternative
   const { primary } = usePalette();
   if (isBusy) {
     return (
-      <ButtonRow>
-        <ActivityIndicator color={primary} aria-label="Working" />
-        <InkText aria-live="polite">Getting your picture…</InkText>
-        <ActionButton label="Stop" icon="close" outlined onPress={stop} />
-      </ButtonRow>
+      <Revealed key="busy">
+        <ButtonRow>
+          <ActivityIndicator color={primary} aria-label="Working" />
+          <InkText aria-live="polite">Getting your picture…</InkText>
+          <ActionButton label="Stop" icon="close" outlined onPress={stop} />
+        </ButtonRow>
+      </Revealed>
     );
   }
   if (!problem) return null;
-  if (!problem.isPermissionRefusal) return <Notice message={problem.message} />;
   return (
-    <Notice message={`${problem.message} ${alternative}`}>
-      <OpenSettingsButton />
-    </Notice>
+    <Revealed key={problem.message}>
+      {isPermissionRefusal(problem) ? (
+        <Notice message={`${problem.message} ${alternative}`}>
+          <OpenSettingsButton />
+        </Notice>
+      ) : (
+        <Notice message={problem.message} />
+      )}
+    </Revealed>
   );
 }

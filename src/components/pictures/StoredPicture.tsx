@@ -1,9 +1,8 @@
 import { Image } from "expo-image";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { thumbnailOf } from "@/src/domain/pictureNames";
-import type { Extent } from "@/src/domain/pictureTrim";
 import { usePictureAddress } from "@/src/hooks/usePictureAddress";
 
 import { Glyph } from "../ui/Glyph";
@@ -13,16 +12,15 @@ type Props = {
   label: string;
   /** The whole picture, where otherwise only its thumbnail is loaded. */
   whole?: boolean;
-  onLoad?: (size: Extent) => void;
   onMissing?: (name: string) => void;
 };
 
 /** A picture from the app's folder, filling its parent, or the placeholder. */
-export function StoredPicture({ name, label, whole, onLoad, onMissing }: Props) {
+export function StoredPicture({ name, label, whole, onMissing }: Props) {
   const file = whole ? name : thumbnailOf(name);
-  const address = usePictureAddress(file);
-  const [unreadableFile, setUnreadableFile] = useState<string>();
-  const isMissing = address === null || unreadableFile === file;
+  // An Android cloud restore brings back thumbnails only.
+  const { address, onUnreadable } = usePictureAddress(file, whole ? thumbnailOf(name) : undefined);
+  const isMissing = address === null;
 
   useEffect(() => {
     if (isMissing) onMissing?.(name);
@@ -49,8 +47,7 @@ export function StoredPicture({ name, label, whole, onLoad, onMissing }: Props) 
       draggable={false}
       accessible={label !== ""}
       accessibilityLabel={label}
-      onLoad={({ source: { width, height } }) => onLoad?.({ width, height })}
-      onError={() => setUnreadableFile(file)}
+      onError={onUnreadable}
       style={styles.picture}
     />
   );

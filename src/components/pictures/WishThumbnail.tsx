@@ -11,15 +11,14 @@ type Props = {
   onView: () => void;
   /** Offered, while the list is open, when the wish has no picture to show. */
   onChoose?: () => void;
+  side?: number;
 };
 
-const SIDE = 92;
-
-export function WishThumbnail({ wish, onView, onChoose }: Props) {
+export function WishThumbnail({ wish, onView, onChoose, side = 92 }: Props) {
   const [missing, setMissing] = useState<string>();
   const canView = wish.picturePath !== null && wish.picturePath !== missing;
   const onPress = canView ? onView : onChoose;
-  const picture = <WishPicture wish={wish} height={SIDE} onMissing={setMissing} />;
+  const picture = <WishPicture wish={wish} height={side} onMissing={setMissing} />;
   if (!onPress) return picture;
   return (
     <Tappable

@@ -1,4 +1,4 @@
-import { createContext, useRef, type ComponentRef, type ReactNode } from "react";
+import { createContext, useContext, useRef, type ComponentRef, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { size, space } from "@/constants/theme";
@@ -14,7 +14,7 @@ export function ScrollArea({ children }: { children: ReactNode }) {
   const view = useRef({ top: 0, height: 0, field: null as Measurable | null });
 
   const reveal = () => {
-    if (!content.current) return;
+    if (!content.current || view.current.height === 0) return;
     view.current.field?.measureLayout(content.current, (_x, y, _width, height) => {
       const lowestTop = y + height + space.sm - view.current.height;
       const top = Math.min(y - space.sm, Math.max(view.current.top, lowestTop));
@@ -36,15 +36,31 @@ export function ScrollArea({ children }: { children: ReactNode }) {
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => (view.current.top = nativeEvent.contentOffset.y)}
       onLayout={({ nativeEvent: { layout } }) => {
-        const hasShrunk = layout.height < view.current.height;
+        const mayHideField = view.current.height === 0 || layout.height < view.current.height;
         view.current.height = layout.height;
-        if (hasShrunk) reveal();
+        if (mayHideField) reveal();
       }}
     >
       <View ref={content} style={[columnStyles.column, columnStyles.grow, columnStyles.content]}>
         <KeepInView value={keepInView}>{children}</KeepInView>
       </View>
     </ScrollView>
+  );
+}
+
+/** Scrolls into view when it appears. */
+export function Revealed({ children }: { children: ReactNode }) {
+  const part = useRef<Measurable>(null);
+  const hasAppeared = useRef(false);
+  const keepInView = useContext(KeepInView);
+  const reveal = () => {
+    if (!hasAppeared.current) keepInView(part.current);
+    hasAppeared.current = true;
+  };
+  return (
+    <View ref={part} onLayout={reveal}>
+      {children}
+    </View>
   );
 }
 

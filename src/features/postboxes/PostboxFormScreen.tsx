@@ -22,7 +22,7 @@ type Props = StaticScreenProps<{
 
 export function PostboxFormScreen({ route: { params } }: Props) {
   const postbox = usePostbox(params.postboxId);
-  const { fields, work, ...form } = usePostboxForm(postbox);
+  const { fields, work, ...form } = usePostboxForm(postbox, params.startWith === "interruptedPick");
   return (
     <PageFrame
       header={{

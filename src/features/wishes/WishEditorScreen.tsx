@@ -10,11 +10,13 @@ import { InkText } from "@/src/components/ui/InkText";
 import { Tappable } from "@/src/components/ui/Tappable";
 import { themed } from "@/src/components/ui/themed";
 import type { Postbox, Wish } from "@/src/domain/records";
-import { TrimScreen } from "@/src/features/pictures/TrimScreen";
 import { usePostbox, usePostboxPart } from "@/src/hooks/usePostbox";
 
 import { PicturePanel } from "./components/PicturePanel";
+import { TitleField } from "./components/TitleField";
+import { useCutting } from "./hooks/useCutting";
 import { useWishForm, type WishTarget } from "./hooks/useWishForm";
+import { TrimScreen } from "./TrimScreen";
 
 export function WishEditorScreen({ route: { params } }: StaticScreenProps<WishTarget>) {
   const postbox = usePostbox(params.postboxId);
@@ -26,38 +28,41 @@ type FormProps = { postbox: Postbox; wishes: Wish[]; target: WishTarget };
 
 function WishForm({ postbox, wishes, target }: FormProps) {
   const styles = useStyles();
-  const { fields, problems, work, change, ...form } = useWishForm(target, wishes);
+  const form = useWishForm(target, wishes);
+  const cutting = useCutting(postbox.id, form);
+  const { fields, problems, work, original, change } = form;
   const { picturePath, favourite } = fields;
 
-  if (form.isTrimming && picturePath) {
+  if (original.page) {
     return (
       <TrimScreen
-        name={picturePath}
-        title={fields.title}
-        onDone={(trim) => form.finishTrim(picturePath, trim)}
+        page={original.page}
+        cuts={cutting.cuts}
+        work={work}
+        onDone={cutting.finish}
+        onCutAnother={cutting.cutAnother}
       />
     );
   }
   return (
     <ChildPage
       postbox={postbox}
-      title={target.wishId ? "Change my wish" : "A new wish"}
+      title={target.wishId && !form.isNew ? "Change my wish" : "A new wish"}
       footer={<ActionButton label="Save" icon="check" disabled={work.isBusy} onPress={form.save} />}
     >
       <PicturePanel
-        wish={fields}
+        wish={{ picturePath, title: fields.title || form.automaticTitle }}
         work={work}
         startsWithToys={target.startWith === "toys" && picturePath === null}
         onPhoto={form.pickPhoto}
-        onTrim={form.startTrim}
+        onReplace={form.replacePicture}
+        onTrim={cutting.start}
       />
-      <FormField
-        label="Title"
-        placeholder="What would you love?"
-        value={fields.title}
+      <TitleField
+        typed={fields.title}
+        automatic={form.automaticTitle}
         problem={problems.title}
-        returnKeyType="done"
-        onChangeText={(title) => change({ title })}
+        onType={form.typeTitle}
       />
       <Tappable
         role="checkbox"

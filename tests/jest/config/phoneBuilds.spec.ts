@@ -52,7 +52,7 @@ test("Android's database may grow past its default of 6 MB", () => {
   expect(databaseCapMB).toBe(256);
 });
 
-test("letters are in both platforms' backups; on Android, pictures go only from device to device", async () => {
+test("letters are in both platforms' backups; Android's cloud takes thumbnails, and no whole picture", async () => {
   expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
   const application = manifest.application[0].$;
   expect(application["android:allowBackup"]).toBe("true");
@@ -70,7 +70,10 @@ test("letters are in both platforms' backups; on Android, pictures go only from 
   );
   rmSync(platformProjectRoot, { recursive: true });
   expect(older).toMatch(/domain="database".*path="pictures" requireFlags="deviceToDeviceTransfer"/);
-  expect(newer).toContain('<cloud-backup><include domain="database" path="." /></cloud-backup>');
+  const cloud =
+    '<include domain="database" path="." /><include domain="file" path="thumbnail-backup" />';
+  expect(older).toContain(cloud);
+  expect(newer).toContain(`<cloud-backup>${cloud}</cloud-backup>`);
   expect(newer).toMatch(/<device-transfer>.*domain="database".*path="pictures"/);
 });
 

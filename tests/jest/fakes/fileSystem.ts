@@ -24,15 +24,31 @@ export class File extends Entry {
     phone.files.delete(this.path);
   }
 
-  async move(target) {
+  requirePlace(target, overwrite) {
     if (!this.exists) throw new Error("Source does not exist");
-    if (target.exists) throw new Error("Destination already exists");
+    if (target.exists && !overwrite) throw new Error("Destination already exists");
     if (!phone.folders.has(target.path.replace(/\/[^/]+$/, "")))
       throw new Error("Destination folder does not exist");
+  }
+
+  copySync(target, { overwrite = false } = {}) {
+    this.requirePlace(target, overwrite);
     diskOperation();
     phone.files.set(target.path, phone.files.get(this.path));
+  }
+
+  moveSync(target) {
+    this.copySync(target);
     phone.files.delete(this.path);
     Object.assign(this, target);
+  }
+
+  async copy(target) {
+    this.copySync(target);
+  }
+
+  async move(target) {
+    this.moveSync(target);
   }
 
   open() {

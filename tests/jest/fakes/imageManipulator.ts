@@ -32,7 +32,14 @@ class SharedObject {
 class ImageRef extends SharedObject {
   constructor(size) {
     super();
-    Object.assign(this, size);
+    Object.assign(this, { width: size.width, height: size.height });
+    phone.livePixels += this.width * this.height;
+    phone.peakPixels = Math.max(phone.peakPixels, phone.livePixels);
+  }
+
+  release() {
+    if (phone.liveImageRefs.has(this)) phone.livePixels -= this.width * this.height;
+    super.release();
   }
 
   async saveAsync({ format }) {
@@ -40,6 +47,7 @@ class ImageRef extends SharedObject {
     // Android ignores what `Bitmap.compress` returns; iOS throws.
     if (phone.encodesEmptyFiles && !isAndroid) throw codedError("ERR_CORRUPTED_IMAGE_DATA");
     const bytes = phone.encodesEmptyFiles ? Buffer.alloc(0) : webpOfSize(this.width, this.height);
+    if (phone.encodesShortFiles) bytes.writeUInt32LE(50_000, 4);
     return {
       uri: writeToCache("ImageManipulator", format, bytes),
       width: this.width,
@@ -73,8 +81,10 @@ class Context extends SharedObject {
     this.task = Promise.resolve().then(() => {
       const { width, height } = decode(source);
       const scale = Math.min(1, maxWidth / width, maxHeight / height);
-      const size = { width: Math.round(width * scale), height: Math.round(height * scale) };
+      const scaled = (side) => side && Math.max(Math.round(side * scale), 1);
+      const size = { width: scaled(width), height: scaled(height) };
       phone.largestBitmap = Math.max(phone.largestBitmap, size.width, size.height);
+      phone.mostBitmapPixels = Math.max(phone.mostBitmapPixels, size.width * size.height);
       return size;
     });
   }

@@ -1,19 +1,27 @@
+import type * as Real from "expo-image-picker";
+
 import { writeToCache } from "./fileSystem";
 import { codedError, isAndroid, phone, systemSheet } from "./phone";
 
 export const UIImagePickerPreferredAssetRepresentationMode = { Current: "current" };
 
-function resultFor(photo) {
-  if (photo instanceof Error) throw photo;
-  if (photo === null) return { canceled: true, assets: null };
-  // The size can be 0, and Android names a HEIC file .jpeg.
-  return {
-    canceled: false,
-    assets: [{ uri: writeToCache("ImagePicker", "jpeg", photo), width: 0, height: 0 }],
-  };
+const CANCELLED = { canceled: true, assets: null } as const;
+
+function resultFor(picked, most = Infinity): Real.ImagePickerResult {
+  if (picked === null) return CANCELLED;
+  // One photo that cannot be fetched fails the whole pick, and the copies before it stay.
+  const assets = [picked]
+    .flat()
+    .slice(0, most)
+    .map((photo) => {
+      if (photo instanceof Error) throw photo;
+      // The size can be 0, and Android names a HEIC file .jpeg.
+      return { uri: writeToCache("ImagePicker", "jpeg", photo), width: 0, height: 0 };
+    });
+  return { canceled: false, assets };
 }
 
-export async function launchImageLibraryAsync(options) {
+export const launchImageLibraryAsync: typeof Real.launchImageLibraryAsync = async (options) => {
   if (
     options.quality !== 1 ||
     options.allowsEditing ||
@@ -21,26 +29,53 @@ export async function launchImageLibraryAsync(options) {
   ) {
     throw new Error("These options make the picker decode the photo at full size.");
   }
-  // iOS shows the picker inside the app, with no change of state.
-  return systemSheet(async () => resultFor(await phone.photo), null);
-}
-
-export async function requestCameraPermissionsAsync() {
-  if (phone.cameraPermission === "undetermined") {
-    await systemSheet(() => (phone.cameraPermission = phone.allowsCamera ? "granted" : "denied"));
+  if (options.allowsMultipleSelection && !options.orderedSelection) {
+    throw new Error("Without orderedSelection the photos come in no promised order.");
   }
-  return { granted: phone.cameraPermission === "granted", status: phone.cameraPermission };
+  const most = options.allowsMultipleSelection ? options.selectionLimit || Infinity : 1;
+  try {
+    if (isAndroid && phone.isPickerOpen) return CANCELLED;
+    phone.isPickerOpen = true;
+    phone.pickersShown += 1;
+    // iOS shows the picker inside the app, with no change of state.
+    return await systemSheet(async () => resultFor(await phone.photo, most), null);
+  } finally {
+    phone.isPickerOpen = false;
+  }
+};
+
+const permission = (status): Real.PermissionResponse => ({
+  status,
+  granted: status === "granted",
+  canAskAgain: status !== "denied",
+  expires: "never",
+});
+
+async function askFor(name) {
+  if (phone[name] === "undetermined") {
+    await systemSheet(() => (phone[name] = phone.allowsCamera ? "granted" : "denied"));
+  }
+  return permission(phone[name]);
 }
 
-export async function launchCameraAsync(options) {
-  if (phone.cameraPermission !== "granted") {
+export const getCameraPermissionsAsync: typeof Real.getCameraPermissionsAsync = async () =>
+  permission(phone.cameraPermission);
+
+export const getMediaLibraryPermissionsAsync: typeof Real.getMediaLibraryPermissionsAsync =
+  async () => permission(phone.storagePermission);
+
+export const requestCameraPermissionsAsync: typeof Real.requestCameraPermissionsAsync = () =>
+  askFor("cameraPermission");
+
+export const launchCameraAsync: typeof Real.launchCameraAsync = async (options) => {
+  if (phone.cameraPermission !== "granted" || !(await askFor("storagePermission")).granted) {
     throw codedError(isAndroid ? "ERR_USER_REJECTED_PERMISSIONS" : "ERR_MISSING_CAMERA_PERMISSION");
   }
   return launchImageLibraryAsync(options);
-}
+};
 
-export async function getPendingResultAsync() {
+export const getPendingResultAsync: typeof Real.getPendingResultAsync = async () => {
   const photo = isAndroid ? phone.pendingPhoto : null;
   phone.pendingPhoto = null;
   return photo && resultFor(photo);
-}
+};

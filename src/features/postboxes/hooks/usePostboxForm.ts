@@ -2,11 +2,11 @@ import { useState } from "react";
 
 import { DEFAULT_AVATAR, AVATAR_IDS, type AvatarId } from "@/src/domain/avatars";
 import { nicknameProblem } from "@/src/domain/inputRules";
-import type { Postbox } from "@/src/domain/records";
-import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
-import { usePictureWork } from "@/src/hooks/usePictureWork";
+import type { Postbox, PostboxFields } from "@/src/domain/records";
+import { useOnOpening, usePictureForm, type PhotoTaker } from "@/src/hooks/usePictureForm";
 import { useFamily } from "@/src/store/familyStore";
-import { choosePhoto } from "@/src/store/pictureActions";
+import { rememberPostboxForm } from "@/src/store/interruptedForms";
+import { keepPhoto } from "@/src/store/pictureActions";
 import { createPostbox, editPostbox, nicknamesBesides } from "@/src/store/postboxActions";
 
 /** Each child starts with an avatar of their own. */
@@ -15,40 +15,50 @@ function unusedAvatar() {
   return AVATAR_IDS.find((id) => !taken.includes(id)) ?? DEFAULT_AVATAR;
 }
 
-export function usePostboxForm(postbox: Postbox | undefined) {
-  const [initial] = useState(() => ({
-    nickname: postbox?.nickname ?? "",
-    avatarId: postbox?.avatarId ?? unusedAvatar(),
-    photoPath: postbox?.photoPath ?? null,
+export function usePostboxForm(postbox: Postbox | undefined, wasInterrupted: boolean) {
+  const [{ saved, interrupted }] = useState(() => ({
+    saved: {
+      nickname: postbox?.nickname ?? "",
+      avatarId: postbox?.avatarId ?? unusedAvatar(),
+      photoPath: postbox?.photoPath ?? null,
+    },
+    interrupted: wasInterrupted ? useFamily.getState().interruptedPostbox?.fields : undefined,
   }));
-  const [nickname, setNickname] = useState(initial.nickname);
-  const [avatarId, setAvatarId] = useState(initial.avatarId);
-  const [photoPath, setPhotoPath] = useState(initial.photoPath);
+  const { fields, work, change, ...form } = usePictureForm<PostboxFields>({
+    saved,
+    interrupted,
+    remember: (typed) => rememberPostboxForm({ postboxId: postbox?.id ?? null, fields: typed }),
+    pictureIn: ({ photoPath }) => photoPath,
+    postboxId: null,
+  });
   const [problem, setProblem] = useState<string>();
-  const work = usePictureWork(photoPath, setPhotoPath, null);
 
-  const fields = { nickname, avatarId, photoPath };
-  const hasChanges = work.isBusy || JSON.stringify(fields) !== JSON.stringify(initial);
-  const saveAndLeave = useLeaveGuard({ hasChanges });
+  const takePhoto: PhotoTaker = async (job, [address]) => {
+    const picture = address && (await keepPhoto(job, address));
+    if (picture) change({ photoPath: picture.name });
+  };
+  useOnOpening(() => void (interrupted && form.resume(takePhoto)));
 
   return {
     fields,
     problem,
     work,
-    typeNickname: (typed: string) => {
-      setNickname(typed);
+    typeNickname: (nickname: string) => {
+      change({ nickname });
       setProblem(undefined);
     },
-    chooseAvatar: (id: AvatarId) => {
-      setAvatarId(id);
-      work.replace(null);
+    chooseAvatar: (avatarId: AvatarId) => {
+      work.stop();
+      change({ avatarId, photoPath: null });
     },
-    chooseFromLibrary: () => work.run(() => choosePhoto("library")),
+    chooseFromLibrary: () => form.pick("library", takePhoto),
     save: () => {
-      const found = nicknameProblem(nickname, nicknamesBesides(postbox?.id));
+      const found = nicknameProblem(fields.nickname, nicknamesBesides(postbox?.id));
       setProblem(found);
-      if (found !== undefined || work.isBusy) return;
-      void saveAndLeave(() => (postbox ? editPostbox(postbox.id, fields) : createPostbox(fields)));
+      if (found !== undefined) return;
+      void form.saveAndLeave(() =>
+        postbox ? editPostbox(postbox.id, fields) : createPostbox(fields),
+      );
     },
   };
 }

@@ -9,11 +9,13 @@ import { RoundButton } from "@/src/components/ui/RoundButton";
 import { Spotlight } from "@/src/components/ui/Spotlight";
 import type { Postbox } from "@/src/domain/records";
 import { useWishIds } from "@/src/hooks/usePostbox";
+import { closeBatch, usePhotoBatches } from "@/src/store/photoBatchStore";
 import { attempt } from "@/src/store/toastStore";
 import { requireRoomForWish } from "@/src/store/wishActions";
 
 import { PICTURE_SOURCES, type PictureSource } from "../pictureSources";
 import { ArrangeableWishes } from "./ArrangeableWishes";
+import { BatchProgress } from "./BatchProgress";
 
 const PAGE = { title: "My wishes", aboveTabs: true };
 
@@ -21,6 +23,7 @@ export function OpenWishList({ postbox }: { postbox: Postbox }) {
   const navigation = useNavigation();
   const postboxId = postbox.id;
   const wishIds = useWishIds(postboxId);
+  const batch = usePhotoBatches((batches) => batches[postboxId]);
   if (!wishIds) return <ChildPage {...PAGE} postbox={postbox} fixed />;
 
   const startWish = (startWith?: PictureSource) =>
@@ -35,25 +38,29 @@ export function OpenWishList({ postbox }: { postbox: Postbox }) {
       postbox={postbox}
       fixed={wishIds.length > 0}
       footer={
-        <ButtonRow>
-          <ActionButton
-            label="Add a wish"
-            icon="plus"
-            onPress={() => startWish()}
-            style={rowStyles.grow}
-          />
+        <>
+          {batch && <BatchProgress batch={batch} onClose={() => closeBatch(postboxId)} />}
           <ButtonRow>
-            {PICTURE_SOURCES.map(({ source, icon, tone, startLabel }) => (
-              <RoundButton
-                key={source}
-                label={startLabel}
-                ink={tone}
-                icon={icon}
-                onPress={() => startWish(source)}
-              />
-            ))}
+            <ActionButton
+              label="Add a wish"
+              icon="plus"
+              onPress={() => startWish()}
+              style={rowStyles.grow}
+            />
+            <ButtonRow>
+              {PICTURE_SOURCES.map(({ source, icon, tone, startLabel }) => (
+                <RoundButton
+                  key={source}
+                  label={startLabel}
+                  ink={tone}
+                  icon={icon}
+                  disabled={source === "library" && Boolean(batch?.job)}
+                  onPress={() => startWish(source)}
+                />
+              ))}
+            </ButtonRow>
           </ButtonRow>
-        </ButtonRow>
+        </>
       }
     >
       {wishIds.length > 0 ? (

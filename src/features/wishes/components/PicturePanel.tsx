@@ -7,9 +7,10 @@ import { ArtChoices } from "@/src/components/ui/ArtChoices";
 import { ButtonRow } from "@/src/components/ui/ButtonRow";
 import { Notice } from "@/src/components/ui/Notice";
 import { Panel } from "@/src/components/ui/Panel";
+import { Revealed } from "@/src/components/ui/ScrollArea";
 import { TileButton } from "@/src/components/ui/TileButton";
 import { isPictureFile } from "@/src/domain/pictureNames";
-import { PictureProblem } from "@/src/domain/pictureProblems";
+import { isPermissionRefusal, PictureProblem } from "@/src/domain/pictureProblems";
 import { TOY_IDS, toyOf, toyPicture, TOYS, type ToyId } from "@/src/domain/toys";
 import type { PictureWork } from "@/src/hooks/usePictureWork";
 import type { PhotoSource } from "@/src/services/pickerService";
@@ -21,11 +22,12 @@ type Props = {
   work: PictureWork;
   startsWithToys: boolean;
   onPhoto: (source: PhotoSource) => void;
+  onReplace: (toyOrNone: string | null) => void;
   onTrim: () => void;
 };
 
 /** The wish editor's picture, with every way to get, change and remove it. */
-export function PicturePanel({ wish, work, startsWithToys, onPhoto, onTrim }: Props) {
+export function PicturePanel({ wish, work, startsWithToys, onPhoto, onReplace, onTrim }: Props) {
   const { picturePath } = wish;
   const [isToyBoxOpen, setIsToyBoxOpen] = useState(startsWithToys);
   const [missing, setMissing] = useState<string>();
@@ -37,14 +39,26 @@ export function PicturePanel({ wish, work, startsWithToys, onPhoto, onTrim }: Pr
   };
   const chooseToy = (toy: ToyId) => {
     setIsToyBoxOpen(false);
-    work.replace(toyPicture(toy));
+    onReplace(toyPicture(toy));
   };
+  const toyBox = (
+    <ArtChoices
+      label="Toys"
+      ids={TOY_IDS}
+      names={TOYS}
+      art={toys}
+      chosen={toyOf(picturePath)}
+      onChoose={chooseToy}
+    />
+  );
 
   return (
     <Panel>
       {picturePath !== null && (
         <>
-          <WishPicture wish={wish} height={200} width="100%" whole onMissing={setMissing} />
+          <Revealed key={picturePath}>
+            <WishPicture wish={wish} height={200} width="100%" whole onMissing={setMissing} />
+          </Revealed>
           {isMissing && <Notice message={new PictureProblem("missing").message} />}
           <ButtonRow>
             {isPictureFile(picturePath) && !isMissing && (
@@ -58,7 +72,7 @@ export function PicturePanel({ wish, work, startsWithToys, onPhoto, onTrim }: Pr
             <TileButton
               label="Remove picture"
               icon="trash-can-outline"
-              onPress={() => work.replace(null)}
+              onPress={() => onReplace(null)}
             />
           </ButtonRow>
         </>
@@ -76,16 +90,7 @@ export function PicturePanel({ wish, work, startsWithToys, onPhoto, onTrim }: Pr
         ))}
       </ButtonRow>
       <PictureWorkStatus work={work} alternative="Or pick a toy below." />
-      {(isToyBoxOpen || work.problem?.isPermissionRefusal) && (
-        <ArtChoices
-          label="Toys"
-          ids={TOY_IDS}
-          names={TOYS}
-          art={toys}
-          chosen={toyOf(picturePath)}
-          onChoose={chooseToy}
-        />
-      )}
+      {isPermissionRefusal(work.problem) ? toyBox : isToyBoxOpen && <Revealed>{toyBox}</Revealed>}
     </Panel>
   );
 }

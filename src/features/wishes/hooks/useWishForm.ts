@@ -1,18 +1,24 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useState } from "react";
 
 import { wishProblems } from "@/src/domain/inputRules";
-import type { Trim } from "@/src/domain/pictureTrim";
-import type { Wish, WishFields } from "@/src/domain/records";
-import { withPicture } from "@/src/domain/wishTitles";
-import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
-import { usePictureWork } from "@/src/hooks/usePictureWork";
+import { MAX_WISHES } from "@/src/domain/limits";
+import { isScrollingScreenshot } from "@/src/domain/pictureSizes";
+import { BLANK_WISH, type Wish, type WishFields } from "@/src/domain/records";
+import { withTypedTitle } from "@/src/domain/sharedTitle";
+import { isBlank } from "@/src/domain/text";
+import { automaticTitle, typedTitleOf } from "@/src/domain/wishTitles";
+import { useOnOpening, usePictureForm, type PhotoTaker } from "@/src/hooks/usePictureForm";
 import type { PhotoSource } from "@/src/services/pickerService";
 import { useFamily } from "@/src/store/familyStore";
-import { choosePhoto, resumeInterruptedPhoto, trimPicture } from "@/src/store/pictureActions";
-import { holdPicture } from "@/src/store/pictureCleanup";
-import { addWish, editWish, rememberInterruptedWish } from "@/src/store/wishActions";
+import { rememberWishForm } from "@/src/store/interruptedForms";
+import { addPhotoWishes } from "@/src/store/photoBatchActions";
+import { keepPhoto } from "@/src/store/pictureActions";
+import { isWanted } from "@/src/store/pictureJobs";
+import { addWish, editWish } from "@/src/store/wishActions";
 
 import type { PictureSource } from "../pictureSources";
+import { photosWithRoom } from "../wishMenu";
+import { useOriginal } from "./useOriginal";
 
 export type WishTarget = {
   postboxId: string;
@@ -20,80 +26,97 @@ export type WishTarget = {
   startWith?: PictureSource | "interruptedPick";
 };
 
-const fieldsOf = (wish: Wish | undefined): WishFields => ({
-  title: wish?.title ?? "",
-  note: wish?.note ?? "",
-  favourite: wish?.favourite ?? false,
-  link: wish?.link ?? "",
-  picturePath: wish?.picturePath ?? null,
+export type WishForm = ReturnType<typeof useWishForm>;
+
+/** The title field holds only what was typed, so an automatic title can follow the picture. */
+const fieldsOf = (wish: Wish | WishFields): WishFields => ({
+  title: typedTitleOf(wish),
+  note: wish.note,
+  favourite: wish.favourite,
+  link: wish.link ?? "",
+  picturePath: wish.picturePath,
 });
 
-const forgetInterruptedWish = () => void rememberInterruptedWish(null);
-
-export function useWishForm({ postboxId, wishId, startWith }: WishTarget, wishes: Wish[]) {
-  const [{ saved, position }] = useState(() => {
-    const wish = wishes.find(({ id }) => id === wishId);
-    return { saved: fieldsOf(wish), position: (wish?.order ?? wishes.length) + 1 };
+export function useWishForm({ postboxId, startWith, ...target }: WishTarget, wishes: Wish[]) {
+  const [wishId, setWishId] = useState(target.wishId);
+  const own = wishes.find(({ id }) => id === wishId);
+  const [interrupted] = useState(() => {
+    const kept = startWith === "interruptedPick" && useFamily.getState().interruptedWish;
+    return kept ? fieldsOf(kept.fields) : undefined;
   });
-  const [fields, setFields] = useState(
-    () =>
-      (startWith === "interruptedPick" && useFamily.getState().interruptedWish?.fields) || saved,
-  );
+  const original = useOriginal();
+  const { fields, setFields, work, change, ...form } = usePictureForm<WishFields>({
+    saved: own ? fieldsOf(own) : BLANK_WISH,
+    interrupted,
+    remember: (typed) => rememberWishForm({ postboxId, wishId, fields: typed }),
+    pictureIn: ({ picturePath }) => picturePath,
+    postboxId,
+    // After Cut another the form behind the trim screen is blank, so Back goes to the list.
+    stepCloser: ({ picturePath }) => (original.page && picturePath ? original.close : undefined),
+  });
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
-  const [isTrimming, setIsTrimming] = useState(false);
 
-  const setPicture = (picture: string | null) =>
-    setFields((current) => withPicture(current, picture, position));
-  const pictureWork = usePictureWork(fields.picturePath, setPicture, postboxId);
-  const stopPicking = () => {
-    forgetInterruptedWish();
-    pictureWork.stop();
+  const titleFor = (picturePath: string | null) => automaticTitle(picturePath, wishes, own);
+  const completed = (picturePath: string | null) => ({
+    ...fields,
+    picturePath,
+    title: isBlank(fields.title) ? titleFor(picturePath) : fields.title,
+  });
+  const problems = hasTriedSaving ? wishProblems(completed(fields.picturePath)) : {};
+
+  const checkFields = () => {
+    setHasTriedSaving(true);
+    return Object.keys(wishProblems(completed(fields.picturePath))).length === 0;
   };
-  const work = { ...pictureWork, stop: stopPicking };
+  const saveWith = (picturePath: string | null) => {
+    if (wishId) editWish(postboxId, wishId, completed(picturePath));
+    else setWishId(addWish(postboxId, completed(picturePath)));
+  };
 
-  const pickWith = (pick: () => Promise<string | null>) =>
-    work.run(pick).then((hasEnded) => hasEnded && forgetInterruptedWish());
-  const pickPhoto = (source: PhotoSource) =>
-    pickWith(() => choosePhoto(source, rememberInterruptedWish({ postboxId, wishId, fields })));
+  const takePhotos: PhotoTaker = async (job, addresses) => {
+    if (addresses.length > 1) {
+      const fitting = await photosWithRoom(postboxId, addresses);
+      if (fitting.length === 0 || !isWanted(job)) return;
+      return form.saveAndLeave(() => void addPhotoWishes(postboxId, fitting));
+    }
+    const [address] = addresses;
+    const picture = address && (await keepPhoto(job, address));
+    if (!picture) return;
+    change({ picturePath: picture.name });
+    original.keep(address);
+    if (isScrollingScreenshot(picture.size)) await original.open(job, address);
+  };
 
-  const start = useEffectEvent(() => {
-    if (startWith === "library" || startWith === "camera") void pickPhoto(startWith);
-    if (startWith !== "interruptedPick") return;
-    if (fields.picturePath) holdPicture(fields.picturePath);
-    void pickWith(resumeInterruptedPhoto);
+  useOnOpening(() => {
+    if (interrupted) void form.resume(takePhotos);
+    if (startWith === "library") void form.pick(startWith, takePhotos, MAX_WISHES);
+    if (startWith === "camera") void form.pick(startWith, takePhotos);
   });
-  useEffect(() => start(), []);
-
-  const saveAndLeave = useLeaveGuard({
-    hasChanges: work.isBusy || JSON.stringify(fields) !== JSON.stringify(saved),
-    onDiscard: stopPicking,
-    closeStep: isTrimming ? () => setIsTrimming(false) : undefined,
-  });
-
-  // With a picture, a wish never needs typing.
-  const toSave = withPicture(fields, fields.picturePath, position);
-  const problems = hasTriedSaving ? wishProblems(toSave) : {};
 
   return {
     fields,
     problems,
     work,
-    isTrimming,
-    pickPhoto,
-    change: (change: Partial<WishFields>) => setFields((current) => ({ ...current, ...change })),
-    startTrim: () => setIsTrimming(true),
-    finishTrim: (original: string, trim: Trim | null) => {
-      setIsTrimming(false);
-      if (trim) void work.run(() => trimPicture(original, trim));
+    original,
+    isNew: wishId === null,
+    automaticTitle: titleFor(fields.picturePath),
+    change,
+    checkFields,
+    typeTitle: (title: string) => setFields((current) => withTypedTitle(current, title)),
+    pickPhoto: (source: PhotoSource) => form.pick(source, takePhotos),
+    /** A toy, or no picture. */
+    replacePicture: (picturePath: string | null) => {
+      work.stop();
+      original.drop();
+      change({ picturePath });
     },
-    save: () => {
-      setHasTriedSaving(true);
-      if (Object.keys(wishProblems(toSave)).length > 0) return;
-      void saveAndLeave(() => {
-        if (wishId) editWish(postboxId, wishId, toSave);
-        else addWish(postboxId, toSave);
-        if (useFamily.getState().interruptedWish) forgetInterruptedWish();
-      });
+    save: () => void (checkFields() && form.saveAndLeave(() => saveWith(fields.picturePath))),
+    saveAndStartAnother: (picturePath: string) => {
+      saveWith(picturePath);
+      setWishId(null);
+      setFields(BLANK_WISH);
+      setHasTriedSaving(false);
     },
+    leave: () => void form.saveAndLeave(() => undefined),
   };
 }

@@ -18,7 +18,7 @@ export function CropFrame({ area, frame }: { area: Extent; frame: Extent }) {
   };
   return (
     <View style={[styles.shade, shade]}>
-      <View style={styles.frame} />
+      <View testID="frame" style={styles.frame} />
     </View>
   );
 }

@@ -1,0 +1,135 @@
+import { useRef, useState } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { space } from "@/constants/theme";
+import { PageFrame } from "@/src/components/PageFrame";
+import { WishPicture } from "@/src/components/pictures/WishPicture";
+import { ActionButton } from "@/src/components/ui/ActionButton";
+import { ButtonRow, rowStyles } from "@/src/components/ui/ButtonRow";
+import { InkText } from "@/src/components/ui/InkText";
+import { MeasuredArea } from "@/src/components/ui/MeasuredArea";
+import { Notice } from "@/src/components/ui/Notice";
+import { usePalette } from "@/src/components/ui/themed";
+import { TileButton } from "@/src/components/ui/TileButton";
+import { withShape, withTurn, withZoom, type Framing } from "@/src/domain/pictureFraming";
+import { countInWords } from "@/src/domain/text";
+import type { PictureWork } from "@/src/hooks/usePictureWork";
+
+import { Cropper, type CropperHandle } from "./components/Cropper";
+import { ShapeChoices } from "./components/ShapeChoices";
+import type { Cut } from "./hooks/useCutting";
+import type { Page } from "./hooks/useOriginal";
+
+type Props = {
+  page: Page;
+  cuts: Cut[];
+  work: PictureWork;
+  onDone: (page: Page, framing: Framing) => void;
+  onCutAnother: (page: Page, framing: Framing) => void;
+};
+
+const ZOOM_STEP = 1.4;
+
+/** A step of the wish editor, which keeps the original and the typed fields meanwhile. */
+export function TrimScreen({ page, cuts, work, onDone, onCutAnother }: Props) {
+  const { primary } = usePalette();
+  const cropper = useRef<CropperHandle>(null);
+  const [framing, setFraming] = useState(page.start);
+  const shown = () => cropper.current?.read() ?? framing;
+
+  const reframe = (next: Framing) => {
+    const keepsItsFrame =
+      next.shape === framing.shape && next.quarterTurns === framing.quarterTurns;
+    if (keepsItsFrame) cropper.current?.show(next);
+    setFraming(next);
+  };
+
+  const lastCut = cuts.at(-1);
+  const tally = lastCut && (
+    <View aria-hidden style={styles.tally}>
+      <WishPicture wish={{ title: "", picturePath: lastCut.picturePath }} height={48} />
+      <InkText look="hero" ink="pine" maxFontSizeMultiplier={1}>
+        {cuts.length}
+      </InkText>
+    </View>
+  );
+
+  return (
+    <PageFrame
+      fixed
+      header={{
+        title: "Turn and trim",
+        subtitle: lastCut
+          ? `${countInWords(cuts.length, "wish", "wishes")} made`
+          : "Move your wish into the frame",
+        trailing: work.isBusy ? <ActivityIndicator color={primary} aria-label="Working" /> : tally,
+      }}
+      footer={
+        <>
+          {work.problem && <Notice message={work.problem.message} />}
+          <ShapeChoices
+            chosen={framing.shape}
+            onChoose={(shape) => reframe(withShape(shown(), shape))}
+          />
+          <ButtonRow>
+            <TileButton
+              label="Turn"
+              icon="rotate-right"
+              repeats
+              onPress={() => reframe(withTurn(shown()))}
+            />
+            <TileButton
+              label="Zoom out"
+              icon="magnify-minus-outline"
+              repeats
+              onPress={() => reframe(withZoom(shown(), 1 / ZOOM_STEP))}
+            />
+            <TileButton
+              label="Zoom in"
+              icon="magnify-plus-outline"
+              repeats
+              onPress={() => reframe(withZoom(shown(), ZOOM_STEP))}
+            />
+          </ButtonRow>
+          <ButtonRow>
+            <ActionButton
+              label="Cut another"
+              icon="content-cut"
+              tone="pine"
+              outlined
+              disabled={work.isBusy}
+              onPress={() => onCutAnother(page, shown())}
+              style={[rowStyles.grow, styles.level]}
+            />
+            <ActionButton
+              label="Done"
+              icon="check"
+              disabled={work.isBusy}
+              onPress={() => onDone(page, shown())}
+              style={rowStyles.grow}
+            />
+          </ButtonRow>
+        </>
+      }
+    >
+      <MeasuredArea>
+        {(area) => (
+          <Cropper
+            key={[framing.quarterTurns, framing.shape, area.width, area.height].join()}
+            ref={cropper}
+            page={page}
+            area={area}
+            framing={framing}
+            taken={cuts.map(({ frame }) => frame)}
+            onMoved={() => cropper.current && setFraming(cropper.current.read())}
+          />
+        )}
+      </MeasuredArea>
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  tally: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  level: { alignSelf: "stretch" },
+});
