@@ -9,4 +9,12 @@ config.transformer.getTransformOptions = async (...args) => {
   return { ...options, transform: { ...options.transform, inlineRequires: true } };
 };
 
+// Phones already take the drag list's source. So does the browser, so that one copy is patched.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    context,
+    name === "react-native-draggable-flatlist" ? `${name}/src/index.tsx` : name,
+    platform,
+  );
+
 module.exports = config;

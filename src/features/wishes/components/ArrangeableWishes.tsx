@@ -1,7 +1,7 @@
-import { useEffect, useRef } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import DraggableFlatList, { type RenderItemParams } from "react-native-draggable-flatlist";
-import { GestureHandlerRootView, type FlatList } from "react-native-gesture-handler";
+import type { FlatList } from "react-native-gesture-handler";
 
 import { space } from "@/constants/theme";
 import { columnStyles } from "@/src/components/ui/ScrollArea";
@@ -9,54 +9,64 @@ import { attempt } from "@/src/store/toastStore";
 import { moveWish } from "@/src/store/wishActions";
 
 import { SwipeableWish } from "./SwipeableWish";
+import { useEdgeScroll } from "../hooks/useEdgeScroll";
+import { useNewWishInView } from "../hooks/useNewWishInView";
 
 const keyOf = (wishId: string) => wishId;
 
-/** The only use of the drag library, so that another can take its place. */
-export function ArrangeableWishes({
-  postboxId,
-  wishIds,
-}: {
-  postboxId: string;
-  wishIds: string[];
-}) {
-  const list = useRef<FlatList<string>>(null);
-  const shownCount = useRef(wishIds.length);
+// The library's pan covers the whole list, and on a phone it ends any scroll or swipe that it
+// meets. So until a card is held, it waits for a distance that no finger travels.
+const PAN_AFTER = { held: 10, idle: 100_000 };
+// No card can be tapped until a dropped one has settled.
+const SETTLING = { duration: 120, dampingRatio: 1 };
+// A card's picture and its gap. With room for each, a long list's end can be reached at once.
+const LEAST_ROW_HEIGHT = 120;
 
-  // A new wish goes last, where it would otherwise be out of sight.
-  useEffect(() => {
-    const isLonger = wishIds.length > shownCount.current;
-    shownCount.current = wishIds.length;
-    if (!isLonger) return;
-    const timer = setTimeout(() => list.current?.scrollToEnd(), 300);
-    return () => clearTimeout(timer);
-  }, [wishIds.length]);
+type Props = { postboxId: string; wishIds: string[] };
+
+/** The only use of the drag library, so that another can take its place. */
+export function ArrangeableWishes({ postboxId, wishIds }: Props) {
+  // A change of rows would make the library drop the card, so new wishes wait for the finger.
+  const [idsWhileHeld, setIdsWhileHeld] = useState<string[]>();
+  const [isSwiping, setIsSwiping] = useState(false);
+  const shownIds = idsWhileHeld ?? wishIds;
+  const list = useRef<FlatList<string>>(null);
+  const newWishInView = useNewWishInView(list, shownIds);
+  const watchDrags = useEdgeScroll(list, idsWhileHeld !== undefined);
 
   const renderWish = ({ item, drag }: RenderItemParams<string>) => (
-    <SwipeableWish postboxId={postboxId} wishId={item} onDragStart={drag} />
+    <SwipeableWish postboxId={postboxId} wishId={item} onDragStart={drag} onSwipe={setIsSwiping} />
   );
   const keepNewOrder = ({ from, to }: { from: number; to: number }) => {
-    const wishId = wishIds[from];
+    const wishId = shownIds[from];
     if (wishId && from !== to) void attempt(() => moveWish(postboxId, wishId, to));
+    setIdsWhileHeld(undefined);
   };
 
   return (
-    <GestureHandlerRootView style={styles.fill}>
-      <DraggableFlatList
-        ref={list}
-        data={wishIds}
-        keyExtractor={keyOf}
-        renderItem={renderWish}
-        onDragEnd={keepNewOrder}
-        // Leaves sideways moves to the swipe.
-        activationDistance={10}
-        initialNumToRender={6}
-        maxToRenderPerBatch={3}
-        windowSize={3}
-        containerStyle={styles.fill}
-        contentContainerStyle={[columnStyles.column, styles.content]}
-      />
-    </GestureHandlerRootView>
+    <DraggableFlatList
+      {...newWishInView}
+      ref={list}
+      data={shownIds}
+      keyExtractor={keyOf}
+      renderItem={renderWish}
+      onDragBegin={() => setIdsWhileHeld(shownIds)}
+      onDragEnd={keepNewOrder}
+      activationDistance={idsWhileHeld ? PAN_AFTER.held : PAN_AFTER.idle}
+      animationConfig={SETTLING}
+      onAnimValInit={watchDrags}
+      // A phone's scroll view takes any touch that drifts up or down, a swipe included.
+      scrollEnabled={!isSwiping}
+      initialNumToRender={6}
+      maxToRenderPerBatch={3}
+      windowSize={3}
+      containerStyle={styles.fill}
+      contentContainerStyle={[
+        columnStyles.column,
+        styles.content,
+        { minHeight: shownIds.length * LEAST_ROW_HEIGHT },
+      ]}
+    />
   );
 }
 

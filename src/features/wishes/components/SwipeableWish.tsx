@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 import { SwipeRow, type IPropsSwipeRow } from "react-native-swipe-list-view";
 
 import { radius, space } from "@/constants/theme";
-import { albumOf } from "@/src/components/pictures/album";
 import { Glyph } from "@/src/components/ui/Glyph";
 import { themed } from "@/src/components/ui/themed";
 import type { Wish } from "@/src/domain/records";
@@ -21,9 +20,14 @@ const Row = SwipeRow as unknown as ComponentType<PropsWithChildren<Partial<IProp
 
 const DELETE_DISTANCE = 80;
 
-type Props = { postboxId: string; wishId: string; onDragStart: () => void };
+type Props = {
+  postboxId: string;
+  wishId: string;
+  onDragStart: () => void;
+  onSwipe: (isUnderWay: boolean) => void;
+};
 
-export function SwipeableWish({ postboxId, wishId, onDragStart }: Props) {
+export function SwipeableWish({ postboxId, wishId, onDragStart, onSwipe }: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
   const isSwiping = useRef(false);
@@ -44,8 +48,14 @@ export function SwipeableWish({ postboxId, wishId, onDragStart }: Props) {
         useNativeDriver={false}
         stopRightSwipe={-1.5 * DELETE_DISTANCE}
         directionalDistanceChangeThreshold={12}
-        swipeGestureBegan={() => (isSwiping.current = true)}
-        onRowClose={() => setTimeout(() => (isSwiping.current = false))}
+        swipeGestureBegan={() => {
+          isSwiping.current = true;
+          onSwipe(true);
+        }}
+        onRowClose={() => {
+          onSwipe(false);
+          setTimeout(() => (isSwiping.current = false));
+        }}
         swipeGestureEnded={(_key, { translateX }) => {
           if (translateX <= -DELETE_DISTANCE) void confirmDeleteWish(wish);
         }}
@@ -57,7 +67,10 @@ export function SwipeableWish({ postboxId, wishId, onDragStart }: Props) {
           wish={wish}
           onEdit={unlessSwiping(() => navigation.navigate("WishEditor", { postboxId, wishId }))}
           onView={unlessSwiping(() =>
-            navigation.navigate("Pictures", albumOf(openedContents(postboxId).wishes, wish)),
+            navigation.navigate("Pictures", {
+              postboxId,
+              place: openedContents(postboxId).wishes.indexOf(wish),
+            }),
           )}
           onStar={unlessSwiping(() => toggleFavourite(postboxId, wishId))}
           onMenu={unlessSwiping(() => showWishMenu(wish))}

@@ -8,6 +8,7 @@ import { StripCard } from "@/src/components/ui/StripCard";
 import { Tappable } from "@/src/components/ui/Tappable";
 import { LinkMark, WishWords } from "@/src/components/wishes/WishWords";
 import type { Wish } from "@/src/domain/records";
+import { takeSecondTouch } from "@/src/services/touchService";
 
 type Props = {
   wish: Wish;
@@ -56,7 +57,9 @@ export function WishCard({ wish, onEdit, onView, onStar, onMenu, onDragStart }: 
             aria-label={`Drag ${title}`}
             style={[styles.handle, NO_BROWSER_SCROLL]}
             onStartShouldSetResponder={() => true}
-            onResponderGrant={onDragStart}
+            onResponderGrant={() => {
+              if (!takeSecondTouch()) onDragStart();
+            }}
             onResponderTerminationRequest={() => false}
           >
             <Glyph name="drag-horizontal-variant" ink="muted" side={28} />
