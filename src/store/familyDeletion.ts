@@ -11,8 +11,9 @@ import {
   hasStubbornPictures,
   storedPictures,
 } from "./persistence/unwantedPictures";
-import { abandonImport, tidyScratchFiles } from "./pictureActions";
+import { abandonImport } from "./pictureActions";
 import { forgetPictures } from "./pictureCleanup";
+import { tidyScratchFiles } from "./pictureJobs";
 import { rescheduleReminders } from "./reminderActions";
 import { showToast } from "./toastStore";
 

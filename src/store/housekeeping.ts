@@ -1,12 +1,13 @@
 /** What the app does by itself once its first screen is up. */
-import { onForeground } from "@/src/services/appStateService";
+import { onForeground, onLeavingApp } from "@/src/services/appStateService";
 
 import { isParentModeStillOpen } from "./parentGate";
 import { useWaitingChanges } from "./persistence/waitingChanges";
 import { flushWrites } from "./persistence/writeQueue";
-import { tidyScratchFiles } from "./pictureActions";
 import { deleteReleasedPictures, sweepPictures } from "./pictureCleanup";
+import { tidyScratchFiles } from "./pictureJobs";
 import { rescheduleReminders } from "./reminderActions";
+import { backUpThumbnails } from "./thumbnailBackup";
 import { onNewDay, refreshToday, stopWatchingMidnight } from "./todayStore";
 
 // Long enough for a child's first taps to go ahead of it.
@@ -29,6 +30,7 @@ export function startHousekeeping() {
   refreshToday();
   const tidying = setTimeout(tidyAfterLaunch, TIDY_AFTER_MS);
   const stopCatchingUp = onForeground(catchUp);
+  const stopBackingUp = onLeavingApp(() => void backUpThumbnails());
   // Left open into 26 December, the app has next year's reminders to set.
   const stopWatchingDays = onNewDay(() => void rescheduleReminders());
   const stopWatchingWrites = useWaitingChanges.subscribe((queue, before) => {
@@ -39,6 +41,7 @@ export function startHousekeeping() {
     stopWatchingMidnight();
     stopWatchingDays();
     stopCatchingUp();
+    stopBackingUp();
     stopWatchingWrites();
   };
 }

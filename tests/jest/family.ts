@@ -7,7 +7,7 @@ import { openFamily } from "@/src/store/launch";
 import { saveDraft, sealLetter } from "@/src/store/letterActions";
 import { lockParentMode, unlockParentMode, useParentGate } from "@/src/store/parentGate";
 import { useWaitingChanges } from "@/src/store/persistence/waitingChanges";
-import { abandonImport, choosePhoto } from "@/src/store/pictureActions";
+import { abandonImport } from "@/src/store/pictureActions";
 import { forgetPictures, releasePictures } from "@/src/store/pictureCleanup";
 import { createPostbox } from "@/src/store/postboxActions";
 import { openPostbox } from "@/src/store/postboxContents";
@@ -20,6 +20,7 @@ import { addWish, editWish } from "@/src/store/wishActions";
 
 import { webpOfSize } from "./fakes/imageManipulator";
 import { failAfter, phone } from "./fakes/phone";
+import { choosePhoto } from "./pictureSteps";
 
 const MEMORY = [useDialog, useFamily, useParentGate, useReminders, useToast, useWaitingChanges];
 

@@ -137,5 +137,3 @@ export const deleteAhead = (deletion: Deletion, storedKeys: () => string[]) =>
     await drain();
     return !queue().waiting.includes(removal);
   });
-
-export { useWaitingChanges as useWriteQueue };

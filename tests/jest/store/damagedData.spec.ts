@@ -1,10 +1,14 @@
 import { deleteAllData } from "@/src/store/familyDeletion";
 import { openFamily } from "@/src/store/launch";
 import { saveDraft, sealLetter } from "@/src/store/letterActions";
+import * as decoding from "@/src/store/persistence/decoding";
 import { useWaitingChanges } from "@/src/store/persistence/waitingChanges";
 import { flushWrites } from "@/src/store/persistence/writeQueue";
-import { createPostbox } from "@/src/store/postboxActions";
+import { sweepPictures } from "@/src/store/pictureCleanup";
+import { createPostbox, unlockList } from "@/src/store/postboxActions";
 import { openPostbox } from "@/src/store/postboxContents";
+import { deletePostbox } from "@/src/store/postboxDeletion";
+import { planNextChristmas } from "@/src/store/seasonActions";
 import { addWish, deleteWish } from "@/src/store/wishActions";
 
 import { failAfter, phone } from "../fakes/phone";
@@ -12,6 +16,7 @@ import {
   everythingVisible,
   family,
   filesIn,
+  filesReferredToBy,
   launch,
   postboxFields,
   relaunch,
@@ -238,4 +243,151 @@ test("Delete All Data removes set-aside copies, cached pictures and waiting writ
   expect([phone.storage.size, phone.files.size, phone.scheduled.size]).toEqual([0, 0, 0]);
   const written = phone.storageLog.flatMap(({ wrote }) => wrote ?? []);
   expect(written.filter((key) => key.startsWith("santa:"))).toEqual(["santa:journal"]);
+});
+
+const addStray = (name) => phone.files.set(`documents/pictures/${name}.webp`, Buffer.from("photo"));
+
+test.each(["draft:", "doors:", "settings"])(
+  "damage to %s, which names no picture, protects none",
+  async (kind) => {
+    addStray("stray");
+    phone.storage.set(keyOf(kind), "{");
+    await launch();
+    await everythingVisible();
+    expect(setAsideTexts()).toEqual(["{"]);
+    await relaunch();
+    expect(filesIn("documents/")).toEqual(pictures);
+
+    addStray("stray");
+    phone.unreadableKeys.add(keyOf(kind));
+    await launch();
+    await everythingVisible();
+    await sweepPictures();
+    expect(filesIn("documents/")).toEqual(pictures);
+  },
+);
+
+test.each([() => `wishes:${juno}`, () => "postboxes", () => "letter:"])(
+  "damage that could have named a picture protects those of its day, and no later one (%#)",
+  async (kind) => {
+    phone.storage.set(keyOf(kind()), "[{");
+    await relaunch();
+    await everythingVisible();
+    await relaunch();
+    addStray("later");
+    await relaunch();
+    expect(filesIn("documents/")).toEqual(pictures);
+  },
+);
+
+test.each([
+  ["its letter was rewritten", () => saveDraft(pip, "Third letter"), ["Pip"]],
+  ["a wish was added", () => addWish(pip, wishFields("Ball")), []],
+])(
+  "a lost postbox is rebuilt as Writing if %s after its seal",
+  async (_change, change, warnedOf) => {
+    unlockList(pip);
+    change();
+    await settle();
+    edit("postboxes", ([, second]) => [7, second]);
+    await relaunch();
+    expect(family().postboxes[1]).toMatchObject({ id: pip, status: "writing" });
+    const { losingWords } = await planNextChristmas();
+    expect(losingWords.map(({ nickname }) => nickname)).toEqual(["Juno", ...warnedOf]);
+  },
+);
+
+test("a postbox whose only key has vanished is not taken for a deleted one", async () => {
+  for (const kind of ["wishes", "draft"]) phone.storage.delete(`santa:${kind}:${juno}`);
+  await relaunch();
+  expect(family().postboxes).toHaveLength(2);
+  expect(filesIn("documents/")).toEqual(pictures);
+});
+
+test.each([
+  ["both version keys fail to read", () => phone.unreadableKeys.add("santa:settings")],
+  ["one fails and the other is damaged", () => phone.storage.set("santa:settings", "{")],
+])("when %s, nothing is written", async (_when, spoil) => {
+  phone.storage.set("santa:schemaVersion", "2");
+  phone.storage.set("santa:postboxes", '{"a newer":"shape"}');
+  phone.unreadableKeys.add("santa:schemaVersion");
+  spoil();
+  const before = new Map(phone.storage);
+  await launch();
+  await openFamily();
+  expect(family().phase).toBe("unavailable");
+  phone.unreadableKeys.clear();
+  await openFamily();
+  await settle();
+  expect([family().phase, phone.storage]).toEqual(["madeByNewerApp", before]);
+});
+
+describe("a journal that stays unreadable", () => {
+  let atCutOff;
+
+  beforeEach(async () => {
+    failAfter(2, "cut off");
+    await deletePostbox(pip, "Pip");
+    phone.unreadableKeys.add("santa:journal");
+    atCutOff = new Map(phone.storage);
+    await launch();
+  });
+
+  test("shows no half-made change, and is finished once it can be read", async () => {
+    expect([family().phase, phone.storage]).toEqual(["unavailable", atCutOff]);
+    phone.unreadableKeys.clear();
+    await openFamily();
+    expect((await everythingVisible()).postboxes).toEqual([whole.postboxes[1]]);
+  });
+
+  test("is dropped at the second try, so that the family is not shut out", async () => {
+    await openFamily();
+    expect((await everythingVisible()).postboxes).toEqual([whole.postboxes[1]]);
+    expect(toasts).toEqual([expect.stringContaining("could not be read")]);
+    expect(phone.storage.has("santa:journal")).toBe(false);
+  });
+});
+
+test("a deletion that the first release left in the journal is finished", async () => {
+  const own = [...phone.storage.keys()].filter((key) => key.includes(pip));
+  const writes = [
+    ...own.map((key) => ({ key: key.replace("santa:", ""), text: null })),
+    { key: "postboxes", text: JSON.stringify(storedRecords("postboxes")[0].slice(1)) },
+  ];
+  const deletePictures = [whole.postboxes[0].wishes[0].picturePath];
+  phone.storage.set("santa:journal", JSON.stringify({ writes, deletePictures }));
+  phone.storage.delete(own[0]);
+  await relaunch();
+  const visible = await everythingVisible();
+  expect([visible.postboxes, toasts]).toEqual([[whole.postboxes[1]], []]);
+  expect(filesIn("documents/")).toEqual(filesReferredToBy(visible));
+});
+
+test("each field of each record is checked", async () => {
+  const decoders = {
+    settings: decoding.decodeSettings,
+    postboxes: decoding.decodePostboxes,
+    "wishes:": decoding.decodeWishes,
+    "draft:": decoding.decodeDraft,
+    "doors:": decoding.decodeDoors,
+    "letter:": decoding.decodeLetter,
+  };
+  for (const [kind, decode] of Object.entries(decoders)) {
+    const [stored] = storedRecords(kind);
+    const [record, wrap] = Array.isArray(stored) ? [stored[0], (it) => [it]] : [stored, (it) => it];
+    expect(decode(wrap(record)).isWhole).toBe(true);
+    for (const field of Object.keys(record)) {
+      const isFreeText = /^(nickname|title|note|body|link)$/.test(field);
+      const wrong = [
+        undefined,
+        {},
+        1.5,
+        [0],
+        ...(isFreeText ? [] : ["../?"]),
+        ...(/Path|link|avatarId/.test(field) ? [] : [null]),
+      ];
+      const accepted = wrong.filter((it) => decode(wrap({ ...record, [field]: it })).isWhole);
+      expect([kind, field, accepted]).toEqual([kind, field, []]);
+    }
+  }
 });

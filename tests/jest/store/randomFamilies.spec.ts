@@ -6,7 +6,6 @@ import { openDoor } from "@/src/store/doorActions";
 import { deleteAllData } from "@/src/store/familyDeletion";
 import { saveDraft, sealLetter } from "@/src/store/letterActions";
 import { flushWrites } from "@/src/store/persistence/writeQueue";
-import { trimPicture } from "@/src/store/pictureActions";
 import { deleteReleasedPictures, releasePictures, sweepPictures } from "@/src/store/pictureCleanup";
 import { createPostbox, editPostbox, unlockList } from "@/src/store/postboxActions";
 import { deletePostbox } from "@/src/store/postboxDeletion";
@@ -31,6 +30,7 @@ import {
   withPhoto,
   startChristmas,
 } from "../family";
+import { trimPicture } from "../pictureSteps";
 
 const SEQUENCES = Number(process.env.SEQUENCES ?? 120);
 
