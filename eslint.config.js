@@ -1,6 +1,7 @@
 const { defineConfig } = require("eslint/config");
 const expo = require("eslint-config-expo/flat");
 const reactNative = require("eslint-plugin-react-native");
+const { readdirSync } = require("node:fs");
 
 /** Each layer may import only from those after it. */
 const LAYERS = ["navigation", "features", "components", "hooks", "store", "services", "domain"];
@@ -10,6 +11,19 @@ const downwardOnly = LAYERS.slice(1).map((layer, index) => ({
   from: LAYERS.slice(0, index + 1).map((above) => `src/${above}`),
   message: `Imports run downward: ${LAYERS.join(" → ")}.`,
 }));
+
+const featuresApart = readdirSync(`${__dirname}/src/features`).map((feature) => ({
+  target: `src/features/${feature}`,
+  from: "src/features",
+  except: [feature],
+  message: "What two features share belongs in components or hooks.",
+}));
+
+const persistenceBelowScreens = {
+  target: ["App.tsx", "src/navigation", "src/features", "src/components"],
+  from: "src/store/persistence",
+  message: "A screen asks a hook or an action.",
+};
 
 const DEVICE_LIBRARIES = [
   "@react-native-async-storage/*",
@@ -52,7 +66,10 @@ module.exports = defineConfig([
     rules: {
       "react-native/no-inline-styles": "error",
       "react-native/no-raw-text": ["error", { skip: ["InkText"] }],
-      "import/no-restricted-paths": ["error", { zones: downwardOnly }],
+      "import/no-restricted-paths": [
+        "error",
+        { zones: [...downwardOnly, ...featuresApart, persistenceBelowScreens] },
+      ],
       "no-restricted-imports": forbid(DEVICE_LIBRARIES, "Only src/services touches the device."),
       "no-restricted-syntax": [
         "error",

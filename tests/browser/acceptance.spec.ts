@@ -126,7 +126,7 @@ test("check 10: a link opens from Parent Mode, and never from a child's screen",
   await app.postbox("Pip");
   await app.tap("Link for a grown-up", "img");
   await app.tap("Back");
-  await app.tap("Parent");
+  await app.enterParentMode();
   await app.postbox("Pip");
   expect(context.pages()).toHaveLength(1);
   await app.tap("Open shop.example", "link");

@@ -8,6 +8,9 @@ export async function tour(app, stop) {
   const { page } = app;
   await app.control("Check Parent Mode").waitFor();
   await stop("welcome");
+  await app.tap("Privacy");
+  await stop("privacy");
+  await app.tap("Back");
   await app.tap("Check Parent Mode");
   await app.control("Unlock").waitFor();
   await stop("unlock-stand-in");
@@ -52,7 +55,7 @@ export async function tour(app, stop) {
   await app.control("Turn and trim").waitFor();
   await stop("wish-picture");
   await app.tap("Turn and trim");
-  await app.tap("Square");
+  await app.tap("Square", "radio");
   for (let step = 0; step < 3; step += 1) await app.tap("Zoom in");
   const middle = await app.centreOf(page.locator("body"));
   await app.slide([
@@ -61,24 +64,33 @@ export async function tour(app, stop) {
   ]);
   await stop("trim");
   await app.tap("Done");
-  await app.field("Title").fill("Space rocket");
   await app.tap("Save");
   await app.addWish("A very long book about all the dinosaurs that ever lived");
   await app.control("Add a wish").waitFor();
   await stop("wishes");
-  await app.tap("Move or delete Space rocket");
+  await app.tap("Move or delete My wish 2");
   await stop("wish-menu");
-  await app.tap("Close");
-  await app.tap("See the picture of Space rocket");
+  await app.tap("Delete");
+  await app.control("Keep it").waitFor();
+  await stop("delete-wish");
+  await app.tap("Keep it");
+  await app.tap("See the picture of My wish 2");
   await app.text("2 of 2").waitFor();
   await stop("viewer");
   await app.tap("Back");
 
   await app.tab("Letter");
+  await app.tap("Review");
+  await stop("review-empty");
+  await app.tap("Back to my letter");
   await app.field("Your letter").fill(LETTER);
   await stop("letter");
   await app.tap("Review");
   await stop("review");
+  await app.tap("Name the photos");
+  await app.field("Name for My wish 2").fill("Space rocket");
+  await stop("name-photos");
+  await app.tap("Save");
   await app.tap("Seal");
   await app.tap("Unlock");
   await app.text("15 sleeps").waitFor();
@@ -118,17 +130,14 @@ export async function tour(app, stop) {
 
   await app.postbox("Pip");
   await app.tab("Letter");
-  await app.tap("My Christmas wish");
+  await app.tap("Write it for me");
   await app.seal();
   await app.tap("Back");
   await app.enterParentMode();
   await app.postbox("Pip");
   await app.control("Unlock List").waitFor();
   await stop("postbox-detail");
-  await app
-    .control(/^Sealed letter, /)
-    .last()
-    .tap();
+  await app.tapOn(app.control(/^Sealed letter, /).first());
   await app.tap("Send Copy");
   await app.control("Send").waitFor();
   await stop("mail-stand-in");

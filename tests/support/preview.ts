@@ -42,7 +42,10 @@ export class Preview {
 
   async store(records: Record<string, string>, files: Record<string, Buffer> = {}) {
     await this.page.goto("/metadata.json");
-    await this.page.evaluate((all) => void Object.assign(localStorage, all), records);
+    await this.page.evaluate((all) => {
+      localStorage.clear();
+      Object.assign(localStorage, all);
+    }, records);
     const encoded = Object.entries(files).map(([name, bytes]) => [name, bytes.toString("base64")]);
     await this.withPictureFolder(
       `for (const [name, data] of ${JSON.stringify(encoded)})

@@ -1,11 +1,13 @@
 import { StackActions, useNavigation, type StaticScreenProps } from "@react-navigation/native";
 
 import { ChildPage } from "@/src/components/ChildPage";
+import { NewChristmasOffer } from "@/src/components/NewChristmasOffer";
 import { PageFrame } from "@/src/components/PageFrame";
 import { ActionButton } from "@/src/components/ui/ActionButton";
 import { finishedLetter, sealProblem } from "@/src/domain/letterText";
 import { useIsSealOnDisk } from "@/src/hooks/useLetters";
 import { usePostbox, usePostboxPart } from "@/src/hooks/usePostbox";
+import { useIsSeasonOver } from "@/src/hooks/useSeason";
 import { useSingleAction } from "@/src/hooks/useSingleAction";
 import { sealLetter } from "@/src/store/letterActions";
 
@@ -20,6 +22,7 @@ export function ReviewScreen({ route }: StaticScreenProps<{ postboxId: string }>
   const wishes = usePostboxPart(postboxId, "wishes");
   const draft = usePostboxPart(postboxId, "draft");
   const isOnDisk = useIsSealOnDisk(postboxId);
+  const isSeasonOver = useIsSeasonOver();
   const { run, isBusy } = useSingleAction();
   if (!postbox || !wishes || draft === undefined) return null;
 
@@ -49,7 +52,7 @@ export function ReviewScreen({ route }: StaticScreenProps<{ postboxId: string }>
           label="Seal"
           icon="email-seal-outline"
           tone="berry"
-          disabled={!isWriting || isBusy || sealProblem(draft) !== undefined}
+          disabled={!isWriting || isSeasonOver || isBusy || sealProblem(draft) !== undefined}
           onPress={() => run(() => sealLetter(postboxId))}
         />
       }
@@ -58,7 +61,14 @@ export function ReviewScreen({ route }: StaticScreenProps<{ postboxId: string }>
         letter={letter}
         postbox={postbox}
         source={{ postboxId }}
-        above={isWriting && <ReviewAdvice postboxId={postboxId} draft={draft} wishes={wishes} />}
+        above={
+          isWriting &&
+          (isSeasonOver ? (
+            <NewChristmasOffer postboxId={postboxId} />
+          ) : (
+            <ReviewAdvice postboxId={postboxId} draft={draft} wishes={wishes} />
+          ))
+        }
       />
     </ChildPage>
   );

@@ -1,15 +1,17 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import { Fragment } from "react";
+import { useShallow } from "zustand/react/shallow";
 
+import { NewChristmasOffer } from "@/src/components/NewChristmasOffer";
 import { ParentPage } from "@/src/components/ParentPage";
 import { PostboxAvatar } from "@/src/components/PostboxAvatar";
-import { STATUS_LOOKS } from "@/src/components/postboxStatus";
+import { useStatusLook } from "@/src/components/postboxStatus";
 import { ActionButton } from "@/src/components/ui/ActionButton";
 import { ButtonRow, rowStyles } from "@/src/components/ui/ButtonRow";
 import { WishReading } from "@/src/components/wishes/WishReading";
 import { inSentence } from "@/src/domain/text";
 import { usePostbox, usePostboxPart } from "@/src/hooks/usePostbox";
-import { useFamily } from "@/src/store/familyStore";
+import { lettersOf, useFamily } from "@/src/store/familyStore";
 import { unlockList } from "@/src/store/postboxActions";
 import { attempt, showToast } from "@/src/store/toastStore";
 
@@ -20,7 +22,8 @@ export function PostboxDetailScreen({ route }: StaticScreenProps<{ postboxId: st
   const navigation = useNavigation();
   const postbox = usePostbox(postboxId);
   const wishes = usePostboxPart(postboxId, "wishes");
-  const letterIndex = useFamily((family) => family.letterIndex);
+  const letters = useFamily(useShallow((family) => lettersOf(family, postboxId)));
+  const status = useStatusLook(postboxId);
   if (!postbox) return null;
 
   const reopen = () => {
@@ -32,6 +35,7 @@ export function PostboxDetailScreen({ route }: StaticScreenProps<{ postboxId: st
 
   const above = [
     <Fragment key="actions">
+      <NewChristmasOffer />
       {postbox.status === "sealed" && (
         <ActionButton
           label="Unlock List"
@@ -57,16 +61,13 @@ export function PostboxDetailScreen({ route }: StaticScreenProps<{ postboxId: st
         />
       </ButtonRow>
     </Fragment>,
-    ...letterShelfRows(
-      letterIndex.filter((letter) => letter.postboxId === postboxId),
-      (letterKey) => navigation.navigate("SealedLetter", { letterKey }),
-    ),
+    ...letterShelfRows(letters, (letterKey) => navigation.navigate("SealedLetter", { letterKey })),
   ];
 
   return (
     <ParentPage
       title={postbox.nickname}
-      subtitle={STATUS_LOOKS[postbox.status].label}
+      subtitle={status.label}
       trailing={<PostboxAvatar postbox={postbox} />}
       fixed
     >

@@ -56,7 +56,7 @@ export function LetterEditor({ postbox, saved }: { postbox: Postbox; saved: stri
       <ButtonRow>
         <TileButton label={"Write it\nfor me"} icon="auto-fix" tone="berry" onPress={compose} />
         {CHIPS.map(({ starter, ...chip }) => (
-          <TileButton key={starter} {...chip} onPress={() => addStarter(starter)} />
+          <TileButton key={starter} {...chip} repeats onPress={() => addStarter(starter)} />
         ))}
       </ButtonRow>
       <FormField
