@@ -1,6 +1,13 @@
-import { diskOperation, hasFaultStruck, phone } from "./phone";
+import type * as Library from "expo-file-system";
+
+import type { Faked } from "./faked";
+import { diskOperation, diskRemoval, hasFaultStruck, phone } from "./phone";
 
 class Entry {
+  uri: string;
+  path: string;
+  name: string;
+
   constructor(...parts) {
     this.uri = parts.map((part) => part.uri ?? part).join("/");
     // An address from before the container moved leads nowhere.
@@ -9,7 +16,7 @@ class Entry {
   }
 }
 
-export class File extends Entry {
+export class File extends Entry implements Faked<Library.File> {
   get exists() {
     return phone.files.has(this.path);
   }
@@ -20,7 +27,7 @@ export class File extends Entry {
 
   delete() {
     if (!this.exists) throw new Error("Unable to delete file or directory: path does not exist");
-    diskOperation();
+    diskRemoval(this.path);
     phone.files.delete(this.path);
   }
 
@@ -66,12 +73,12 @@ export class File extends Entry {
   }
 }
 
-export class Directory extends Entry {
+export class Directory extends Entry implements Faked<Library.Directory> {
   get exists() {
     return phone.folders.has(this.path);
   }
 
-  create({ idempotent } = {}) {
+  create({ idempotent = false } = {}) {
     if (this.exists && !idempotent) throw new Error("Directory already exists");
     phone.folders.add(this.path);
   }
@@ -82,16 +89,9 @@ export class Directory extends Entry {
       .filter((path) => path.startsWith(`${this.path}/`))
       .map((path) => new File(phone.container + path));
   }
-
-  delete() {
-    const inside = this.list();
-    diskOperation();
-    for (const { path } of inside) phone.files.delete(path);
-    phone.folders.delete(this.path);
-  }
 }
 
-export const FileMode = { ReadOnly: "r" };
+export const FileMode = { ReadOnly: "r" } satisfies Faked<typeof Library.FileMode>;
 
 export const Paths = {
   get document() {
@@ -103,7 +103,7 @@ export const Paths = {
   get availableDiskSpace() {
     return hasFaultStruck() && phone.fault.mode === "full" ? 0 : 2 ** 33;
   },
-};
+} satisfies Partial<Record<keyof typeof Library.Paths, Directory | number>>;
 
 let scratchCount = 0;
 

@@ -1,10 +1,14 @@
 /** Follows sizes and lifetimes, not pixels: the browser tests look at those. */
+import type * as Library from "expo-image-manipulator";
 import { imageSize } from "image-size";
 
+import type { Faked } from "./faked";
 import { File, writeToCache } from "./fileSystem";
 import { codedError, isAndroid, phone } from "./phone";
 
-export const SaveFormat = { JPEG: "jpeg", PNG: "png", WEBP: "webp" };
+export const SaveFormat = { JPEG: "jpeg", PNG: "png", WEBP: "webp" } satisfies Faked<
+  typeof Library.SaveFormat
+>;
 
 /** A WebP file that is all header. */
 export function webpOfSize(width, height) {
@@ -29,7 +33,11 @@ class SharedObject {
   }
 }
 
-class ImageRef extends SharedObject {
+class ImageRef extends SharedObject implements Faked<Library.ImageRef> {
+  nativeRefType = "image";
+  width: number;
+  height: number;
+
   constructor(size) {
     super();
     Object.assign(this, { width: size.width, height: size.height });
@@ -42,7 +50,7 @@ class ImageRef extends SharedObject {
     super.release();
   }
 
-  async saveAsync({ format }) {
+  async saveAsync({ format }: Library.SaveOptions) {
     this.requireLive();
     // Android ignores what `Bitmap.compress` returns; iOS throws.
     if (phone.encodesEmptyFiles && !isAndroid) throw codedError("ERR_CORRUPTED_IMAGE_DATA");
@@ -75,7 +83,9 @@ function decode(source) {
   return orientation >= 5 ? { width: height, height: width } : { width, height };
 }
 
-class Context extends SharedObject {
+class Context extends SharedObject implements Faked<Library.ImageManipulatorContext> {
+  task: Promise<{ width: number; height: number }>;
+
   constructor(source, { maxWidth = Infinity, maxHeight = Infinity } = {}) {
     super();
     this.task = Promise.resolve().then(() => {
@@ -121,4 +131,6 @@ class Context extends SharedObject {
   }
 }
 
-export const ImageManipulator = { manipulate: (source, options) => new Context(source, options) };
+export const ImageManipulator = {
+  manipulate: (source, options) => new Context(source, options),
+} satisfies Faked<typeof Library.ImageManipulator>;

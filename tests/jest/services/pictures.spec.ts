@@ -6,7 +6,6 @@ import { abandonImport } from "@/src/store/pictureActions";
 import { releasePictures, sweepPictures } from "@/src/store/pictureCleanup";
 
 import { cameraPhoto, heicLookalike, pngClaiming } from "../../support/drawnPictures";
-import { File } from "../fakes/fileSystem";
 import { webpOfSize } from "../fakes/imageManipulator";
 import { codedError, failAfter, isAndroid, phone } from "../fakes/phone";
 import {
@@ -117,14 +116,11 @@ test("before Android 10 the camera's storage question needs the prompt too", asy
 });
 
 test("a picker's copy that cannot be deleted spoils no import, and goes when it can", async () => {
-  const remove = File.prototype.delete;
-  const stuck = jest.spyOn(File.prototype, "delete").mockImplementation(function () {
-    if (this.path.includes("ImagePicker")) throw new Error("EBUSY");
-    remove.call(this);
-  });
+  const isStuck = jest.spyOn(phone.undeletable, "has");
+  isStuck.mockImplementation((path) => path.includes("ImagePicker"));
   expect(sizeOf(await importPhoto())).toBe("1600x1200 webp");
   expect(filesIn("cache/")).toHaveLength(1);
-  stuck.mockRestore();
+  isStuck.mockRestore();
   await relaunch();
 });
 
