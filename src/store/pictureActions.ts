@@ -15,15 +15,7 @@ import { copyToScratch, isDiskFull } from "@/src/services/scratchFileService";
 import { askForParent } from "./parentGate";
 import { usePhotoBatches } from "./photoBatchStore";
 import { holdPicture, releasePictures } from "./pictureCleanup";
-import {
-  endJob,
-  forgetJobs,
-  giveCopies,
-  isWanted,
-  startJob,
-  tidyScratchFiles,
-  type PictureJob,
-} from "./pictureJobs";
+import { forgetJobs, giveCopies, isWanted, tidyScratchFiles, type PictureJob } from "./pictureJobs";
 
 // Two large photos in memory at once could get the app closed.
 const oneAtATime = pLimit(1);
@@ -100,29 +92,3 @@ export async function openOriginal(job: PictureJob, address: string) {
 
 /** Waits for a cut that is still being made from it. */
 export const closeOriginal = (bitmap: Bitmap) => void oneAtATime(() => bitmap.release());
-
-// Kept until their callers have moved to ./pictureJobs and tests/jest/pictureSteps.ts.
-export { tidyScratchFiles };
-
-async function inJob(work: (job: PictureJob) => Promise<{ name: string } | undefined | "">) {
-  const job = startJob();
-  try {
-    return ((await work(job)) || undefined)?.name ?? null;
-  } catch (error) {
-    throw explainFailure(error);
-  } finally {
-    endJob(job);
-  }
-}
-
-export const choosePhoto = (source: picker.PhotoSource) =>
-  inJob(async (job) => {
-    const [address] = await pickPhotos(job, source);
-    return address && keepPhoto(job, address);
-  });
-
-export const trimPicture = (name: string, trim: Trim) =>
-  inJob(async (job) => {
-    const original = await openOriginal(job, (await copyStoredPicture(job, name)) ?? "");
-    return original && keepCut(job, original, trim).finally(() => closeOriginal(original));
-  });
