@@ -2,7 +2,7 @@ import type { Tone } from "@/constants/theme";
 import { useIsSealOnDisk } from "@/src/hooks/useLetters";
 import { usePostbox } from "@/src/hooks/usePostbox";
 
-export const STATUS_LOOKS = {
+const STATUS_LOOKS = {
   writing: { label: "Writing", tone: "primary" },
   unsaved: { label: "Not saved yet", tone: "berry" },
   sealed: { label: "Sealed", tone: "pine" },

@@ -11,12 +11,11 @@ export async function askToStartChristmas(keepDraftOf?: string) {
   const { from, season, isEarly, losingWords, canEmptyLists } = plan;
   const nicknames = losingWords.map(({ nickname }) => nickname);
   const paragraphs = [
-    isEarly &&
-      `Christmas ${from} is not over yet. Letters sealed from now on would be kept under ${season}.`,
-    "Every postbox opens for a new letter and a new Advent calendar. Wishes and sealed letters stay.",
-    keepDraftOf !== undefined && "This letter stays as it is, ready to seal.",
+    isEarly && `Christmas ${from} is not over yet. New letters would go under ${season}.`,
+    "Letters and Advent doors start afresh. Wishes and sealed letters stay.",
+    keepDraftOf !== undefined && "This letter stays too.",
     nicknames.length > 0 && `What ${joinNames(nicknames)} wrote but did not seal will be cleared.`,
-    canEmptyLists && "Empty lists keep only the wishes that no sealed letter holds.",
+    canEmptyLists && "Empty lists keep any unsealed wishes.",
   ];
   const isDestructive = isEarly || nicknames.length > 0;
   const choice = await showDialog({

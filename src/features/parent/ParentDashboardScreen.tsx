@@ -51,7 +51,6 @@ export function ParentDashboardScreen() {
       trailing={<RoundButton label="Lock" icon="lock-outline" onPress={lock} />}
     >
       <NewChristmasOffer />
-      <EarlyStartNotice />
       {postboxes.map((postbox) => (
         <PostboxCard
           key={postbox.id}
@@ -79,6 +78,7 @@ export function ParentDashboardScreen() {
         tone="gold"
         onPress={() => navigation.navigate("Reminders")}
       />
+      <EarlyStartNotice />
       <OptionCard
         title="Start Next Christmas"
         detail={`Open every postbox for ${nextSeason}`}
