@@ -3,7 +3,7 @@ import { useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, type Ref 
 import { StyleSheet, View } from "react-native";
 import { CropZoom, fitContainer, type CropZoomRefType } from "react-native-zoom-toolkit";
 
-import { space } from "@/constants/theme";
+import { size as sizes, space, tinted } from "@/constants/theme";
 import { themed } from "@/src/components/ui/themed";
 import * as geometry from "@/src/domain/pictureFraming";
 import type { Extent, Frame } from "@/src/domain/pictureTrim";
@@ -28,6 +28,8 @@ type Props = {
   onMoved: () => void;
 };
 
+const inset = (length: number) => Math.max(length - 2 * space.xl, sizes.touch);
+
 const percent = (fraction: number) => `${fraction * 100}%` as const;
 
 const placed = ({ x, y, width, height }: Frame) => ({
@@ -44,7 +46,7 @@ export function Cropper({ ref, page: { bitmap, size }, area, framing, taken, onM
   const { quarterTurns } = framing;
   const seen = geometry.turnedExtent(size, quarterTurns);
   const framed = geometry.framedExtent({ ...framing, zoom: 1 }, size);
-  const room = { width: area.width - 2 * space.xl, height: area.height - 2 * space.xl };
+  const room = { width: inset(area.width), height: inset(area.height) };
   const frame = fitContainer(framed.width / framed.height, room);
 
   const show = (shown: geometry.Framing) => {
@@ -103,6 +105,11 @@ const useStyles = themed((palette) =>
   StyleSheet.create({
     centre: { flex: 1, alignItems: "center", justifyContent: "center" },
     picture: { width: "100%", height: "100%" },
-    taken: { position: "absolute", backgroundColor: palette.pine, opacity: 0.35 },
+    taken: {
+      position: "absolute",
+      borderWidth: 1.5,
+      borderColor: palette.pine,
+      backgroundColor: tinted(palette.pine),
+    },
   }),
 );

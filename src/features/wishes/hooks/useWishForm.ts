@@ -9,7 +9,7 @@ import { isBlank } from "@/src/domain/text";
 import { automaticTitle, typedTitleOf } from "@/src/domain/wishTitles";
 import { useOnOpening, usePictureForm, type PhotoTaker } from "@/src/hooks/usePictureForm";
 import type { PhotoSource } from "@/src/services/pickerService";
-import { useFamily } from "@/src/store/familyStore";
+import { openedContents, useFamily } from "@/src/store/familyStore";
 import { rememberWishForm } from "@/src/store/interruptedForms";
 import { addPhotoWishes } from "@/src/store/photoBatchActions";
 import { keepPhoto } from "@/src/store/pictureActions";
@@ -56,11 +56,16 @@ export function useWishForm({ postboxId, startWith, ...target }: WishTarget, wis
   });
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
 
-  const titleFor = (picturePath: string | null) => automaticTitle(picturePath, wishes, own);
-  const completed = (picturePath: string | null) => ({
+  const titleFor = (picturePath: string | null, list: Wish[]) =>
+    automaticTitle(
+      picturePath,
+      list,
+      list.find(({ id }) => id === wishId),
+    );
+  const completed = (picturePath: string | null, list = wishes) => ({
     ...fields,
     picturePath,
-    title: isBlank(fields.title) ? titleFor(picturePath) : fields.title,
+    title: isBlank(fields.title) ? titleFor(picturePath, list) : fields.title,
   });
   const problems = hasTriedSaving ? wishProblems(completed(fields.picturePath)) : {};
 
@@ -69,8 +74,10 @@ export function useWishForm({ postboxId, startWith, ...target }: WishTarget, wis
     return Object.keys(wishProblems(completed(fields.picturePath))).length === 0;
   };
   const saveWith = (picturePath: string | null) => {
-    if (wishId) editWish(postboxId, wishId, completed(picturePath));
-    else setWishId(addWish(postboxId, completed(picturePath)));
+    // Photos being added meanwhile may have taken the number that was shown.
+    const wish = completed(picturePath, openedContents(postboxId).wishes);
+    if (wishId) editWish(postboxId, wishId, wish);
+    else setWishId(addWish(postboxId, wish));
   };
 
   const takePhotos: PhotoTaker = async (job, addresses) => {
@@ -99,7 +106,7 @@ export function useWishForm({ postboxId, startWith, ...target }: WishTarget, wis
     work,
     original,
     isNew: wishId === null,
-    automaticTitle: titleFor(fields.picturePath),
+    automaticTitle: titleFor(fields.picturePath, wishes),
     change,
     checkFields,
     typeTitle: (title: string) => setFields((current) => withTypedTitle(current, title)),
