@@ -45,7 +45,12 @@ export class FamilyApp extends ReleaseApp {
     await this.tab("Letter");
     await this.fill("Your letter", letter);
     await this.tap("Review");
+    await this.seal();
+  }
+
+  /** From Review. Untouched, the wax stamps by itself. */
+  async seal() {
     await this.tap("Seal");
-    await this.read(/ sleeps?$/);
+    await this.read(/ sleeps?$/, 8_000);
   }
 }

@@ -11,6 +11,8 @@ export const stored = (kind) =>
     .filter(([key]) => key.startsWith(`santa:${kind}`))
     .flatMap(([, text]) => JSON.parse(text));
 
+export const storedTitles = () => stored("wishes:").map(({ title }) => title);
+
 export function storedSize({ picturePath }) {
   const { width, height } = imageSize(phone.files.get(PICTURES + picturePath));
   return { width, height };

@@ -6,6 +6,10 @@ import assert from "node:assert/strict";
 import { FamilyApp } from "./familyApp";
 import { everydayJourneys } from "./journeys/everyday";
 import { formatOneJourneys } from "./journeys/formatOne";
+import { letterJourneys } from "./journeys/letters";
+import { listJourneys } from "./journeys/list";
+import { pictureJourneys } from "./journeys/pictures";
+import { seasonJourneys } from "./journeys/seasons";
 import { standInJourneys } from "./journeys/standIn";
 import { clock } from "./native/eventLoop";
 import { bundleIn, PLATFORM } from "./releaseApp";
@@ -16,6 +20,10 @@ import { resetPhone } from "../jest/fakes/phone";
 const JOURNEYS = {
   ...standInJourneys,
   ...everydayJourneys,
+  ...listJourneys,
+  ...pictureJourneys,
+  ...letterJourneys,
+  ...seasonJourneys,
   ...formatOneJourneys,
   "between them, they open every screen": () => assert.deepEqual(screensNeverOpened(), []),
 };

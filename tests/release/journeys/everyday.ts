@@ -18,6 +18,9 @@ async function setUp(app) {
   await app.find("Pip, Writing");
 
   await app.tap("Parent");
+  await app.tap(/^Privacy/);
+  await app.read("What backups hold");
+  await app.tap("Back");
   await app.tap(/^Create Postbox/);
   await app.fill("Nickname", "Juno");
   await app.tap("Save");
@@ -35,7 +38,7 @@ async function makeWishes(app) {
 
   await app.pick("Start with a picture", webpOfSize(4000, 3000));
   await app.tap("Turn and trim");
-  await app.tap("Square");
+  await app.tap("Square", "radio");
   await app.tap("Zoom in");
   await app.tap("Done");
   await app.fill("Title", "Rocket");

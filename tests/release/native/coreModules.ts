@@ -27,7 +27,7 @@ function asyncStorage({ promised }) {
     getAllKeys: withCallback(() => storage.getAllKeys()),
     multiGet: forEach(async (key) => [key, await storage.getItem(key)]),
     multiSet: forEach(([key, text]) => storage.setItem(key, text)),
-    multiRemove: forEach((key) => storage.removeItem(key)),
+    multiRemove: withCallback((keys) => storage.multiRemove(keys)),
   };
 }
 

@@ -28,15 +28,18 @@ export function fileSystem(engine, { blocking, promised }) {
     delete() {
       blocking(() => fakeOf(this).delete())();
     }
-    copy(target, options) {
-      return promised(() => fakeOf(this).copy(fakeOf(target), options))();
+    copySync(target, options) {
+      blocking(() => fakeOf(this).copySync(fakeOf(target), options))();
     }
-    move(target, options) {
-      return promised(async () => {
-        const moving = fakeOf(this);
-        await moving.move(fakeOf(target), options);
-        this.uri = moving.uri;
-      })();
+    moveSync(target) {
+      blocking(() => fakeOf(this).moveSync(fakeOf(target)))();
+      this.uri = target.uri;
+    }
+    copy(target, options) {
+      return promised(() => this.copySync(target, options))();
+    }
+    move(target) {
+      return promised(() => this.moveSync(target))();
     }
   }
 
@@ -71,14 +74,17 @@ export function fileSystem(engine, { blocking, promised }) {
   };
 }
 
-export function imageManipulator({ blocking, promised }) {
-  const imageRef = (fake) => ({
-    fake,
-    width: fake.width,
-    height: fake.height,
-    release: () => fake.release(),
-    saveAsync: promised((options) => fake.saveAsync(options)),
-  });
+export function imageManipulator({ engine, tree }, { blocking, promised }) {
+  const imageRef = (fake) =>
+    Object.assign(new engine.expo.SharedRef(), {
+      fake,
+      nativeRefType: "image",
+      __expo_shared_object_id__: tree.sharedImages.push(fake),
+      width: fake.width,
+      height: fake.height,
+      release: () => fake.release(),
+      saveAsync: promised((options) => fake.saveAsync(options)),
+    });
 
   function manipulate(source, options) {
     const fake = ImageManipulator.manipulate(source.fake ?? source, options);

@@ -60,7 +60,8 @@ function notificationModules({ promised }) {
   };
 }
 
-export function expoGlobal({ engine, loop }) {
+export function expoGlobal(device) {
+  const { engine, loop } = device;
   const boundary = boundaryOf(engine, loop);
   const { promised, allPromised } = boundary;
   class SharedObject extends EventEmitter {}
@@ -90,7 +91,7 @@ export function expoGlobal({ engine, loop }) {
       ExpoMailComposer: () => allPromised(mail),
       ExpoWebBrowser: () => allPromised(browser),
       ExponentImagePicker: () => allPromised(picker),
-      ExpoImageManipulator: () => imageManipulator(boundary),
+      ExpoImageManipulator: () => imageManipulator(device, boundary),
       FileSystem: () => fileSystem(engine, boundary),
       ...notificationModules(boundary),
     }),

@@ -25,7 +25,8 @@ export function launch(bundle, tolerated = []) {
   if (!scripts.has(bundle))
     scripts.set(bundle, new vm.Script(readFileSync(bundle, "utf8"), { filename: bundle }));
   phone.appStateListeners.clear();
-  phone.liveImageRefs.clear();
+  phone.unsavedIndex.clear();
+  for (const image of phone.liveImageRefs) image.release();
   phone.openHandles = 0;
 
   const loop = (running = new EventLoop());

@@ -16,8 +16,11 @@ const ANDROID_REFUSALS = {
 
 export const isPicture = ({ name }) => name.includes("ExpoImage");
 
-function loadPicture(tree, view, { uri }) {
-  if (!uri?.startsWith("file:")) return;
+/** `uri` is an address, or the id of a picture in memory. */
+function loadPicture(tree, view, uri) {
+  if (typeof uri === "number" && !phone.liveImageRefs.has(tree.sharedImages[uri - 1]))
+    tree.loop.faults.push("An image view was given a picture that had been released.");
+  if (!String(uri).startsWith("file:")) return;
   const bytes = phone.files.get(uri.replace(phone.container, ""));
   view.loadedAddress = bytes?.length ? uri : null;
   if (!view.loadedAddress) return tree.send(view, "topError", { error: "No such file" });
@@ -50,14 +53,14 @@ function update(tree, view, tolerated) {
   const { node, frame, mounted = {} } = view;
   const { name, props } = node;
   const place = Object.values(frame).join();
-  const source = isPicture(node) ? props.source?.[0] : undefined;
+  const source = isPicture(node) ? (props.source?.[0]?.uri ?? props.source) : undefined;
   const topScreen = name === "RNSScreenStack" ? node.children.at(-1)?.view : undefined;
-  view.mounted = { place, address: source?.uri, topScreen };
+  view.mounted = { place, source, topScreen };
 
   const refusal = isAndroid && !tolerated.includes(name) && ANDROID_REFUSALS[name]?.(props);
   if (refusal) tree.loop.faults.push(`${name} would throw: ${refusal}`);
   if (props.onLayout && place !== mounted.place) tree.send(view, "topLayout", { layout: frame });
-  if (source && source.uri !== mounted.address) loadPicture(tree, view, source);
+  if (source && source !== mounted.source) loadPicture(tree, view, source);
   if (topScreen && topScreen !== mounted.topScreen) slide(tree, mounted.topScreen, topScreen);
   if (name === "RNCSafeAreaProvider" && !mounted.place)
     tree.send(view, "topInsetsChange", { insets: INSETS, frame: { x: 0, y: 0, ...SCREEN } });

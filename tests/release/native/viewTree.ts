@@ -16,6 +16,8 @@ export class ViewTree {
   root = { name: "Root", props: {}, children: [], view: newView(ROOT_TAG, null) };
   /** The views that are mounted, by tag and in the order of the tree. */
   views = new Map();
+  /** The decoded pictures that a view can be given, by their id less one. */
+  sharedImages = [];
   commits = 0;
   laidOutRoot = null;
   priority = DEFAULT;
