@@ -1,4 +1,5 @@
 import { acceptWish, fullListProblem, refuseIf } from "@/src/domain/inputRules";
+import { MAX_WISHES } from "@/src/domain/limits";
 import type { Wish, WishFields } from "@/src/domain/records";
 import { Refusal } from "@/src/domain/refusal";
 import { isBlank } from "@/src/domain/text";
@@ -36,6 +37,9 @@ function changeWish(postboxId: string, wishId: string, change: (wish: Wish) => P
   saveWishes(postboxId, insertedAt(others, at, changed));
   if (changed.picturePath !== wish.picturePath) releasePictures([wish.picturePath], postboxId);
 }
+
+export const roomForWishes = (postboxId: string) =>
+  MAX_WISHES - editableContents(postboxId).wishes.length;
 
 /** Also asked before the editor opens, so that nobody types a wish that cannot be kept. */
 export function requireRoomForWish(postboxId: string) {

@@ -77,12 +77,16 @@ test("Stop keeps the finished wishes, and no other file", async ({ app, page }) 
   expect([await copies(), (await titles(app)).length]).toEqual([0, length]);
 });
 
-test("the limit of 100 is said before any work starts", async ({ app }) => {
+test("the limit of 100 is said before any work starts", async ({ app, page }) => {
   await openList(app, manyWishes(98));
-  await pickMany(app, await photos(3));
-  await app.text("There is room for 2 more wishes").waitFor();
-  expect(await app.pictureFiles()).toEqual([]);
-  await app.tap("Add the first 2");
+  const copies = await watchPickerCopies(page);
+  for (const answer of ["Back", "Add the first 2"]) {
+    await pickMany(app, await photos(3));
+    await app.text("There is room for 2 more wishes").waitFor();
+    expect([await copies(), await app.pictureFiles()]).toEqual([3, []]);
+    await app.tap(answer);
+    await expect.poll(copies).toBe(0);
+  }
   await expect.poll(() => titles(app)).toHaveLength(100);
   await expect.poll(app.pictureFiles).toHaveLength(4);
 });

@@ -13,6 +13,7 @@ import type { Postbox, Wish } from "@/src/domain/records";
 import { usePostbox, usePostboxPart } from "@/src/hooks/usePostbox";
 
 import { PicturePanel } from "./components/PicturePanel";
+import { RoomQuestion } from "./components/RoomQuestion";
 import { TitleField } from "./components/TitleField";
 import { useCutting } from "./hooks/useCutting";
 import { useWishForm, type WishTarget } from "./hooks/useWishForm";
@@ -33,6 +34,7 @@ function WishForm({ postbox, wishes, target }: FormProps) {
   const { fields, problems, work, original, change } = form;
   const { picturePath, favourite } = fields;
 
+  if (form.roomQuestion) return <RoomQuestion postbox={postbox} {...form.roomQuestion} />;
   if (original.page) {
     return (
       <TrimScreen

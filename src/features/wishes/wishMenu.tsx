@@ -1,11 +1,10 @@
 import { WishPicture } from "@/src/components/pictures/WishPicture";
-import { MAX_WISHES } from "@/src/domain/limits";
 import type { Wish } from "@/src/domain/records";
-import { countInWords, inSentence } from "@/src/domain/text";
+import { inSentence } from "@/src/domain/text";
 import { showDialog, type DialogChoice } from "@/src/store/dialogStore";
 import { openedContents } from "@/src/store/familyStore";
 import { attempt } from "@/src/store/toastStore";
-import { deleteWish, moveWish, requireRoomForWish } from "@/src/store/wishActions";
+import { deleteWish, moveWish } from "@/src/store/wishActions";
 
 const DELETE: DialogChoice = { label: "Delete", icon: "trash-can-outline", isDestructive: true };
 
@@ -19,21 +18,6 @@ export async function confirmDeleteWish(wish: Wish) {
     dismissIcon: "heart-outline",
   });
   if (answer) await attempt(() => deleteWish(wish.postboxId, wish.id));
-}
-
-/** Those of `photos` to add. If they do not all fit, that is said before any work starts. */
-export async function photosWithRoom(postboxId: string, photos: string[]) {
-  requireRoomForWish(postboxId);
-  const room = MAX_WISHES - openedContents(postboxId).wishes.length;
-  if (photos.length <= room) return photos;
-  const answer = await showDialog({
-    title: `There is room for ${countInWords(room, "more wish", "more wishes")}`,
-    message: `A list holds ${MAX_WISHES} wishes, and you chose ${photos.length} pictures.`,
-    choices: [{ label: room === 1 ? "Add the first" : `Add the first ${room}`, icon: "plus" }],
-    dismissLabel: "Cancel",
-    dismissIcon: "close",
-  });
-  return answer ? photos.slice(0, room) : [];
 }
 
 type MenuChoice = DialogChoice & { to?: number };

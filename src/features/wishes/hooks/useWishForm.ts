@@ -11,13 +11,11 @@ import { useOnOpening, usePictureForm, type PhotoTaker } from "@/src/hooks/usePi
 import type { PhotoSource } from "@/src/services/pickerService";
 import { openedContents, useFamily } from "@/src/store/familyStore";
 import { rememberWishForm } from "@/src/store/interruptedForms";
-import { addPhotoWishes } from "@/src/store/photoBatchActions";
 import { keepPhoto } from "@/src/store/pictureActions";
-import { isWanted } from "@/src/store/pictureJobs";
 import { addWish, editWish } from "@/src/store/wishActions";
 
 import type { PictureSource } from "../pictureSources";
-import { photosWithRoom } from "../wishMenu";
+import { useManyPhotos } from "./useManyPhotos";
 import { useOriginal } from "./useOriginal";
 
 export type WishTarget = {
@@ -54,6 +52,7 @@ export function useWishForm({ postboxId, startWith, ...target }: WishTarget, wis
     // After Cut another the form behind the trim screen is blank, so Back goes to the list.
     stepCloser: ({ picturePath }) => (original.page && picturePath ? original.close : undefined),
   });
+  const manyPhotos = useManyPhotos(postboxId, form.saveAndLeave);
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
 
   const titleFor = (picturePath: string | null, list: Wish[]) =>
@@ -81,11 +80,7 @@ export function useWishForm({ postboxId, startWith, ...target }: WishTarget, wis
   };
 
   const takePhotos: PhotoTaker = async (job, addresses) => {
-    if (addresses.length > 1) {
-      const fitting = await photosWithRoom(postboxId, addresses);
-      if (fitting.length === 0 || !isWanted(job)) return;
-      return form.saveAndLeave(() => void addPhotoWishes(postboxId, fitting));
-    }
+    if (addresses.length > 1) return manyPhotos.take(addresses);
     const [address] = addresses;
     const picture = address && (await keepPhoto(job, address));
     if (!picture) return;
@@ -105,6 +100,7 @@ export function useWishForm({ postboxId, startWith, ...target }: WishTarget, wis
     problems,
     work,
     original,
+    roomQuestion: manyPhotos.roomQuestion,
     isNew: wishId === null,
     automaticTitle: titleFor(fields.picturePath, wishes),
     change,
