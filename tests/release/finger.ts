@@ -22,20 +22,24 @@ export async function press(tree, view, heldMs) {
   send("topTouchEnd");
 }
 
-/** Moves `distance` points down, holds still, and ends as told: lifted, or taken away by a call. */
-export async function drag(tree, view, distance, { heldMs = 100, ending = PAN.ended } = {}) {
+/** Puts a finger on a drag handle. Returns the way to go on from there. */
+export async function pickUp(tree, view) {
   const [send, pan] = [touchOn(tree, view), panAround(tree, view)];
   send("topTouchStart");
   pan(PAN.began, 0);
   await tree.loop.wait(100);
-  // A native gesture that starts takes the touch from React.
-  send("topTouchCancel");
-  pan(PAN.active, 0);
-  const frames = Math.ceil(Math.abs(distance) / POINTS_A_FRAME);
-  for (let frame = 1; frame <= frames; frame += 1) {
-    pan(PAN.active, (distance * frame) / frames);
-    await tree.loop.wait(FRAME_MS);
-  }
-  await tree.loop.wait(heldMs);
-  pan(ending, distance);
+
+  /** Moves `distance` points down, holds still, and is lifted or else taken away by a call. */
+  return async function carry(distance, { heldMs = 100, ending = PAN.ended } = {}) {
+    // A native gesture that starts takes the touch from React.
+    send("topTouchCancel");
+    pan(PAN.active, 0);
+    const frames = Math.ceil(Math.abs(distance) / POINTS_A_FRAME);
+    for (let frame = 1; frame <= frames; frame += 1) {
+      pan(PAN.active, (distance * frame) / frames);
+      await tree.loop.wait(FRAME_MS);
+    }
+    await tree.loop.wait(heldMs);
+    pan(ending, distance);
+  };
 }

@@ -80,6 +80,12 @@ export class ReleaseApp {
       .flatMap(({ view }) => view.loadedAddress ?? []);
   }
 
+  /** From one card of the wish list to the next. */
+  cardPitch() {
+    const [first, second] = this.all(/^Drag /).map(({ view }) => this.tree.frameOf(view).y);
+    return second - first;
+  }
+
   find(name, role) {
     return this.untilShown(() => this.all(name, role)[0], `"${name}"`);
   }

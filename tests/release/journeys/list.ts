@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 
 import { manyWishes } from "../../support/storedFamily";
-import { drag } from "../finger";
+import { pickUp } from "../finger";
 import { PAN } from "../native/gestureHandler";
 import { storedTitles } from "../onDisk";
 
@@ -12,8 +12,8 @@ async function openList(app, count) {
 }
 
 async function dragByCards(app, title, cards, options) {
-  const [first, second] = app.all(/^Drag /).map(({ view }) => app.tree.frameOf(view).y);
-  await drag(app.tree, await app.reach(`Drag ${title}`, "img"), cards * (second - first), options);
+  const carry = await pickUp(app.tree, await app.reach(`Drag ${title}`, "img"));
+  await carry(cards * app.cardPitch(), options);
   await app.settle();
 }
 

@@ -8,7 +8,7 @@ import { fileURLToPath } from "node:url";
 import { bundleIn, ReleaseApp } from "../releaseApp";
 import { sourcePlace } from "../sourcePlaces";
 import { FAMILIES, moveIn } from "./families";
-import { everyAction, launchToList } from "./visits";
+import { VISITS } from "./visits";
 
 const ROUNDS = 5;
 const SAVED_AS = "dist/step.cpuprofile";
@@ -55,11 +55,22 @@ async function main() {
   await session.post("Profiler.enable");
   await session.post("Profiler.setSamplingInterval", { interval: 200 });
 
-  for (let round = 0; round <= ROUNDS; round += 1) {
+  async function goThrough(visit, watch) {
     moveIn(FAMILIES[family]);
-    const visit = wanted.startsWith("Launch") ? launchToList : everyAction;
-    await visit(new ReleaseApp(bundleIn(folder)), async (step, run) => {
-      if (round === 0 || !step.startsWith(wanted)) return run();
+    await visit(new ReleaseApp(bundleIn(folder)), (step, run) =>
+      step.startsWith(wanted) ? watch(run) : run(),
+    );
+  }
+
+  // Finding the visit that has the step also parses the bundle.
+  let chosen;
+  for (const visit of Object.values(VISITS)) {
+    if (!chosen) await goThrough(visit, (run) => (chosen = visit) && run());
+  }
+  if (!chosen) throw new Error(`No step starts with "${wanted}".`);
+
+  for (let round = 0; round < ROUNDS; round += 1) {
+    await goThrough(chosen, async (run) => {
       await session.post("Profiler.start");
       await run();
       const { profile } = await session.post("Profiler.stop");

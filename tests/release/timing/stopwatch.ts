@@ -3,9 +3,7 @@ import "../pretendPlatform";
 
 import { bundleIn, ReleaseApp } from "../releaseApp";
 import { FAMILIES, moveIn } from "./families";
-import { everyAction, launchToList } from "./visits";
-
-const VISITS = { everyAction, launchToList };
+import { VISITS } from "./visits";
 
 async function main() {
   const { visit, rounds, cases } = JSON.parse(process.argv[2]);

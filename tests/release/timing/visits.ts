@@ -3,12 +3,13 @@
  * that a person waits for, once the app has nothing more to do at that instant.
  */
 import { phone } from "../../jest/fakes/phone";
+import { pickUp } from "../finger";
 
 /** The cards that fill the first screen are drawn, each with its picture. */
 const isListUsable = (app) => app.has("Drag Wish 5") && app.pictures().length >= 5;
 
 /** No time passes before the tap, so no work can be put off until the app is idle. */
-export function launchToList(app, watch) {
+function launchToList(app, watch) {
   app.launch();
   return watch("Launch to a usable wish list", async () => {
     const postbox = await app.untilShown(() => app.all(/^Pip, /)[0], "the picker");
@@ -21,8 +22,23 @@ export function launchToList(app, watch) {
 const storedText = (kind) =>
   [...phone.storage].find(([key]) => key.startsWith(`santa:${kind}:`))?.[1] ?? "";
 
+async function firstDrag(app, watch) {
+  app.launch();
+  await app.tap(/^Pip, /);
+  await app.wait(5_000);
+  const [handle, distance] = [await app.reach("Drag Wish 1", "img"), 2 * app.cardPitch()];
+  const before = storedText("wishes");
+  let carry;
+  await watch("Pick up a card", async () => (carry = await pickUp(app.tree, handle)));
+  await watch("Drag it two places and drop it", async () => {
+    await carry(distance);
+    await app.until(() => storedText("wishes") !== before, "the new order");
+    await app.wait(0);
+  });
+}
+
 /** Every everyday action, each the first time that it is done after launch. */
-export async function everyAction(app, watch) {
+async function everyAction(app, watch) {
   async function step(name, act, isDone) {
     await watch(name, async () => {
       await act();
@@ -101,3 +117,5 @@ export async function everyAction(app, watch) {
     );
   await tapStep("Delete a postbox", "Delete Postbox", isGone);
 }
+
+export const VISITS = { launchToList, firstDrag, everyAction };
