@@ -1,5 +1,4 @@
 const FILE_NAME = /^[\w-]+\.webp$/;
-const QUOTED_FILE_NAMES = /"([\w-]+\.webp)/g;
 const THUMBNAIL_ENDING = ".thumb.webp";
 
 export const pictureFileName = (id: string) => `${id}.webp`;
@@ -18,5 +17,9 @@ export const picturesInFolder = (files: string[]) =>
   [...new Set(files.map((file) => file.replace(THUMBNAIL_ENDING, ".webp")))].filter(isPictureFile);
 
 /** Searches stored text without parsing it, so a damaged record still protects its pictures. */
-export const picturesMentionedIn = (storedText: string) =>
-  Array.from(storedText.matchAll(QUOTED_FILE_NAMES), (match) => match[1]).filter(isPictureFile);
+export function picturesMentionedIn(storedText: string) {
+  // Each piece but the last ends in a name. A pattern is ten times slower without a JIT.
+  const pieces = storedText.split(".webp").slice(0, -1);
+  const ids = new Set(pieces.map((piece) => piece.slice(piece.lastIndexOf('"') + 1)));
+  return Array.from(ids, pictureFileName).filter(isPictureFile);
+}
