@@ -2,11 +2,13 @@ import { hide as hideSplash } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
+import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { TroubleScreen } from "@/src/components/TroubleScreen";
 import { loadFonts } from "@/src/components/ui/fonts";
+import { FixedScheme } from "@/src/components/ui/themed";
 import { TouchWatcher } from "@/src/components/ui/touches";
 import { FamilyRoot } from "@/src/navigation/FamilyRoot";
 import { startGestures } from "@/src/services/gestureService";
@@ -29,6 +31,7 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
 
 export function App() {
   const phase = useFamily((family) => family.phase);
+  const scheme = useColorScheme() === "dark" ? "dark" : "light";
   const [hasFonts, setHasFonts] = useState(false);
   const canShow = phase !== "opening" && hasFonts;
 
@@ -44,22 +47,24 @@ export function App() {
         <SafeAreaProvider>
           <StatusBar style="auto" />
           {canShow && (
-            <ErrorBoundary FallbackComponent={Crashed}>
-              {phase === "ready" && <FamilyRoot />}
-              {phase === "madeByNewerApp" && (
-                <TroubleScreen
-                  title="Please update the app"
-                  hint="Your family's letters were saved by a newer version. They have been left untouched."
-                />
-              )}
-              {phase === "unavailable" && (
-                <TroubleScreen
-                  title="The postboxes could not be opened"
-                  hint="This device's storage did not answer. Nothing has been changed."
-                  onRetry={openFamily}
-                />
-              )}
-            </ErrorBoundary>
+            <FixedScheme value={scheme}>
+              <ErrorBoundary FallbackComponent={Crashed}>
+                {phase === "ready" && <FamilyRoot />}
+                {phase === "madeByNewerApp" && (
+                  <TroubleScreen
+                    title="Please update the app"
+                    hint="Your family's letters were saved by a newer version. They have been left untouched."
+                  />
+                )}
+                {phase === "unavailable" && (
+                  <TroubleScreen
+                    title="The postboxes could not be opened"
+                    hint="This device's storage did not answer. Nothing has been changed."
+                    onRetry={openFamily}
+                  />
+                )}
+              </ErrorBoundary>
+            </FixedScheme>
           )}
         </SafeAreaProvider>
       </TouchWatcher>

@@ -1,15 +1,11 @@
 import { createContext, use } from "react";
-import { useColorScheme } from "react-native";
 
 import { palettes, type Palette } from "@/constants/theme";
 
-/** Overrides the device's theme for what is below it. */
-export const FixedScheme = createContext<"light" | "dark" | null>(null);
+/** The root gives the device's theme, so that only it listens to the device. A part may fix its own. */
+export const FixedScheme = createContext<"light" | "dark">("light");
 
-function useScheme() {
-  const device = useColorScheme();
-  return use(FixedScheme) ?? (device === "dark" ? "dark" : "light");
-}
+const useScheme = () => use(FixedScheme);
 
 export const usePalette = () => palettes[useScheme()];
 

@@ -57,6 +57,7 @@ export function ArrangeableWishes({ postboxId, wishIds }: Props) {
       onAnimValInit={watchDrags}
       // A phone's scroll view takes any touch that drifts up or down, a swipe included.
       scrollEnabled={!isSwiping}
+      // One past the foot of a phone: with fewer, the list hurries to draw three more.
       initialNumToRender={6}
       maxToRenderPerBatch={3}
       windowSize={3}

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useRef, type ComponentType, type PropsWithChildren } from "react";
+import { useRef, useState, type ComponentType, type PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 import { SwipeRow, type IPropsSwipeRow } from "react-native-swipe-list-view";
 
@@ -27,10 +27,21 @@ type Props = {
   onSwipe: (isUnderWay: boolean) => void;
 };
 
+function Bin({ isUncovered }: { isUncovered: boolean }) {
+  const styles = useStyles();
+  if (!isUncovered) return null;
+  return (
+    <View style={styles.bin}>
+      <Glyph name="trash-can-outline" ink="onFill" side={32} />
+    </View>
+  );
+}
+
 export function SwipeableWish({ postboxId, wishId, onDragStart, onSwipe }: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
   const isSwiping = useRef(false);
+  const [wasSwiped, setWasSwiped] = useState(false);
   const wish = useWish(postboxId, wishId);
   if (!wish) return null;
 
@@ -40,50 +51,48 @@ export function SwipeableWish({ postboxId, wishId, onDragStart, onSwipe }: Props
   };
 
   return (
-    <View style={styles.gap}>
-      <Row
-        disableRightSwipe
-        disableHiddenLayoutCalculation
-        closeOnRowPress={false}
-        useNativeDriver={false}
-        stopRightSwipe={-1.5 * DELETE_DISTANCE}
-        directionalDistanceChangeThreshold={12}
-        swipeGestureBegan={() => {
-          isSwiping.current = true;
-          onSwipe(true);
-        }}
-        onRowClose={() => {
-          onSwipe(false);
-          setTimeout(() => (isSwiping.current = false));
-        }}
-        swipeGestureEnded={(_key, { translateX }) => {
-          if (translateX <= -DELETE_DISTANCE) void confirmDeleteWish(wish);
-        }}
-      >
-        <View style={styles.bin}>
-          <Glyph name="trash-can-outline" ink="onFill" side={32} />
-        </View>
-        <WishCard
-          wish={wish}
-          onEdit={unlessSwiping(() => navigation.navigate("WishEditor", { postboxId, wishId }))}
-          onView={unlessSwiping(() =>
-            navigation.navigate("Pictures", {
-              postboxId,
-              place: openedContents(postboxId).wishes.indexOf(wish),
-            }),
-          )}
-          onStar={unlessSwiping(() => toggleFavourite(postboxId, wishId))}
-          onMenu={unlessSwiping(() => showWishMenu(wish))}
-          onDragStart={onDragStart}
-        />
-      </Row>
-    </View>
+    <Row
+      style={styles.gap}
+      disableRightSwipe
+      disableHiddenLayoutCalculation
+      closeOnRowPress={false}
+      useNativeDriver={false}
+      stopRightSwipe={-1.5 * DELETE_DISTANCE}
+      directionalDistanceChangeThreshold={12}
+      swipeGestureBegan={() => {
+        isSwiping.current = true;
+        setWasSwiped(true);
+        onSwipe(true);
+      }}
+      onRowClose={() => {
+        onSwipe(false);
+        setTimeout(() => (isSwiping.current = false));
+      }}
+      swipeGestureEnded={(_key, { translateX }) => {
+        if (translateX <= -DELETE_DISTANCE) void confirmDeleteWish(wish);
+      }}
+    >
+      <Bin isUncovered={wasSwiped} />
+      <WishCard
+        wish={wish}
+        onEdit={unlessSwiping(() => navigation.navigate("WishEditor", { postboxId, wishId }))}
+        onView={unlessSwiping(() =>
+          navigation.navigate("Pictures", {
+            postboxId,
+            place: openedContents(postboxId).wishes.indexOf(wish),
+          }),
+        )}
+        onStar={unlessSwiping(() => toggleFavourite(postboxId, wishId))}
+        onMenu={unlessSwiping(() => showWishMenu(wish))}
+        onDragStart={onDragStart}
+      />
+    </Row>
   );
 }
 
 const useStyles = themed((palette) =>
   StyleSheet.create({
-    gap: { paddingBottom: space.md, userSelect: "none" },
+    gap: { marginBottom: space.md, userSelect: "none" },
     bin: {
       flex: 1,
       margin: 2,
