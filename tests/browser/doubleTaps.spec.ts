@@ -25,13 +25,16 @@ function reachableControls() {
 /** What there is to see once the app has done all that it can without time passing. */
 async function look(page) {
   for (let before; ; await page.waitForTimeout(40)) {
+    const everything = await page.locator("body").ariaSnapshot();
     const now = {
-      screen: await page.locator("body").ariaSnapshot(),
+      // Pictures load in their own time.
+      screen: everything.replace(/^ *- img.*\n?|:$/gm, ""),
       rest: await page.evaluate(
-        `[{ ...localStorage }, handedOver, document.activeElement.matches("input, textarea")]`,
+        `[{ ...localStorage }, handedOver, document.activeElement.matches("#root :is(input, textarea)")]`,
       ),
     };
-    if (JSON.stringify(now) === JSON.stringify(before)) return now;
+    const isWorking = everything.includes("- progressbar") && !everything.includes("- dialog");
+    if (!isWorking && JSON.stringify(now) === JSON.stringify(before)) return now;
     before = now;
   }
 }
@@ -44,8 +47,11 @@ async function letTimePass(page, ms) {
 
 async function openScene(app, scene) {
   const { page } = app;
+  const backOut = (chooser) => chooser.setFiles([]);
+  page.removeAllListeners("filechooser");
   await page.clock.resume();
   await scene(app);
+  page.on("filechooser", backOut);
   await page.clock.pauseAt((await page.evaluate("Date.now()")) + 1_000);
   await letTimePass(page, 100);
   return page.evaluateHandle(reachableControls);
@@ -82,7 +88,6 @@ for (const viewport of SIZES) {
       await page.addInitScript(`window.handedOver = [];
         window.open = () => void handedOver.push("browser");
         addEventListener("click", ({ target }) => target.type === "file" && handedOver.push("picker"));`);
-      page.on("filechooser", () => undefined);
       await page.clock.install();
       let controls = await openScene(app, scene);
       const count = await controls.evaluate((all) => all.length);
