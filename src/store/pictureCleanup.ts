@@ -112,7 +112,7 @@ export function forgetPictures() {
 export async function picturesOwnedBy({ id, photoPath }: Postbox) {
   const keys = storedKeys().filter((key) => ownerOf(key) === id && canMentionPictures(key));
   const texts = await Promise.all(keys.filter((key) => !isKeptFor(key)).map(readLatest));
-  const mentioned = texts.flatMap((text) => picturesMentionedIn(text ?? ""));
+  const mentioned = picturesMentionedIn(texts.join());
   const dropped = [...released].flatMap((entry) => (entry.postboxId === id ? entry.picture : []));
   return {
     pictures: [...new Set([photoPath, ...mentioned, ...dropped])].filter(isPictureFile),

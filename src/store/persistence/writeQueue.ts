@@ -86,8 +86,8 @@ export type Deletion = {
 };
 
 /** Whether finishing `change` at a later launch would still do anything for those who stay. */
-const outlives = (change: Change | undefined, { isDoomed }: Deletion) =>
-  change?.writes.some(({ key }) => !isDoomed(key) && key !== POSTBOXES_KEY && key !== VERSION_KEY);
+const outlives = (change: Change, { isDoomed }: Deletion) =>
+  change.writes.some(({ key }) => !isDoomed(key) && key !== POSTBOXES_KEY && key !== VERSION_KEY);
 
 /** iOS can fail only at saving its index, when the values are already past bringing back. */
 async function haveLeftIndex(keys: string[]) {
@@ -95,12 +95,13 @@ async function haveLeftIndex(keys: string[]) {
   return keys.every((key) => !listed.includes(key));
 }
 
-function dropWaitingWrites({ isDoomed }: Deletion) {
-  return queue().waiting.map((change) => ({
-    ...change,
-    writes: change.writes.filter(({ key }) => !isDoomed(key)),
-  }));
-}
+const waitingAfter = ({ isDoomed }: Deletion) =>
+  queue()
+    .waiting.map((change) => ({
+      ...change,
+      writes: change.writes.filter(({ key }) => !isDoomed(key)),
+    }))
+    .filter(({ writes }) => writes.length > 0);
 
 /** One call removes every key, so it is whole without a journal. */
 async function deleteWithoutRoom(deletion: Deletion, doomed: string[], keepsJournal: boolean) {
@@ -111,7 +112,7 @@ async function deleteWithoutRoom(deletion: Deletion, doomed: string[], keepsJour
   }
   // Any later write saves the index, perhaps in the room that the pictures leave.
   const anyWrite = { writes: [{ key: JOURNAL_KEY, text: null }], deletePictures: [] };
-  setWaiting([...dropWaitingWrites(deletion), ...(haveGone ? [] : [anyWrite])], keepsJournal);
+  setWaiting([...waitingAfter(deletion), ...(haveGone ? [] : [anyWrite])], keepsJournal);
   deletion.onCertain();
   await discardPictures(deletion.deletePictures);
   return (await drain()) || haveGone;
@@ -127,12 +128,12 @@ export const deleteAhead = (deletion: Deletion, storedKeys: () => string[]) =>
     const doomed = [...known].filter(deletion.isDoomed);
     const writes = doomed.map((key) => ({ key, text: null }));
     const removal: Change = { writes, deletePictures: deletion.deletePictures };
-    const keepsJournal =
-      queue().isFirstInJournal && outlives(queue().waiting[0], deletion) === true;
+    const inJournal = queue().isFirstInJournal ? queue().waiting[0] : undefined;
+    const keepsJournal = inJournal !== undefined && outlives(inJournal, deletion);
     if (keepsJournal || !(await succeeds(writeJournal(removal)))) {
       return deleteWithoutRoom(deletion, doomed, keepsJournal);
     }
-    setWaiting([removal, ...dropWaitingWrites(deletion)], true);
+    setWaiting([removal, ...waitingAfter(deletion)], true);
     deletion.onCertain();
     await drain();
     return !queue().waiting.includes(removal);
