@@ -272,6 +272,13 @@ async function perform(model, { action, child, n }, text, mayFind) {
     // The calendar also waits for a seal that has not reached the disk.
     const isWaitingForSeal = action === "knock" && family().unsavedLetters.length > 0;
     expect(!isAllowed || hasFaultStruck() || isWaitingForSeal).toBe(true);
+    // Nobody sees the refusal of an app that was cut off, and the deletion may have been recorded.
+    if (isAllowed && goesFirst && phone.fault.mode === "cut off") {
+      for (const earlier of copy(mayFind)) {
+        effect({ ...step, model: earlier });
+        mayFind.push(earlier);
+      }
+    }
     return;
   }
   expect(isAllowed).toBe(true);
