@@ -24,9 +24,8 @@ const childWith = (nickname, wishCount, letterLength, pastLetters) => ({
 
 export const FAMILIES = {
   small: [childWith("Pip", 10, 300, 1)],
-  /** As "alone", with 10 wishes. */
   fewWishes: [childWith("Pip", 10, 9_990, 1)],
-  alone: [childWith("Pip", 100, 9_990, 1)],
+  alone: [childWith("Pip", 100, 9_990, 10)],
   full: ["Pip", ..."BCDEFGH"].map((nickname) => childWith(nickname, 100, 9_990, 10)),
 };
 
