@@ -96,7 +96,8 @@ test.describe("on Pip's list", () => {
   test("a double tap on Save adds one wish", async ({ app }) => {
     await app.tap("Add a wish");
     await app.field("Title").fill("Ball");
-    await app.control("Save").evaluate((save) => [save.click(), save.click()]);
+    // Without touches, as a screen reader presses.
+    await app.control("Save").evaluate((save) => [save.click(), setTimeout(() => save.click())]);
     await expect(app.control("Ball")).toBeVisible();
     expect(await storedTitles(app)).toEqual(["Red bike", "Kite", "Drum", "Ball"]);
   });
