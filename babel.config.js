@@ -4,7 +4,7 @@ const words = (text) => text.split(/\s+/);
 const SHIPPED = {
   "react-native-reanimated": {
     indexes: ["src", "src/animation", "src/css", "src/hook", "src/platformFunctions"],
-    // Another library requires all of it, and keeps it under this name.
+    // Gesture-handler requires all of it, and keeps it under this name.
     requiredAs: "Reanimated",
     names: words(`cancelAnimation clamp Easing Extrapolation initialUpdaterRun interpolate
       isSharedValue makeMutable NativeEventsManager runOnJS runOnUI setGestureState
@@ -16,14 +16,6 @@ const SHIPPED = {
   "react-native-gesture-handler": {
     indexes: ["src", "src/v3", "src/v3/detectors"],
     names: ["Gesture", "GestureDetector", "GestureHandlerRootView", "State"],
-  },
-  "react-native-screens": {
-    indexes: ["src", "src/components/tabs"],
-    requiredAs: "Screens",
-    names: words(`compatibilityFlags enableScreens isSearchBarAvailableForCurrentPlatform Screen
-      ScreenContainer screensEnabled ScreenStack ScreenStackHeaderBackButtonImage
-      ScreenStackHeaderCenterView ScreenStackHeaderLeftView ScreenStackHeaderRightView
-      ScreenStackHeaderSearchBarView ScreenStackItem SearchBar`),
   },
   "react-native-zoom-toolkit": {
     indexes: ["lib/module"],

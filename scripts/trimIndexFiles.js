@@ -33,7 +33,9 @@ module.exports = (_babel, { libraries }) => {
     const library = libraryAt(
       source.startsWith(".") ? placeOf(resolve(dirname(filename), source)) : source,
     );
-    for (const { type, imported, local } of library ? path.node.specifiers : []) {
+    if (!library) return;
+    if (path.isExportAllDeclaration()) return check(path, library, "*");
+    for (const { type, imported, local } of path.node.specifiers) {
       if (type.includes("Namespace")) check(path, library, "*");
       else if (type !== "ImportDefaultSpecifier") check(path, library, nameOf(imported ?? local));
     }
@@ -42,6 +44,9 @@ module.exports = (_babel, { libraries }) => {
   return {
     visitor: {
       ImportDeclaration: checkImport,
+      ExportAllDeclaration(path, state) {
+        if (!libraryAt(placeOf(state.filename))) checkImport(path, state);
+      },
       CallExpression(path) {
         const library = path.node.callee.name === "require" && path.node.arguments[0]?.value;
         const keptAs = path.findParent((it) => it.isAssignmentExpression())?.node.left.name;

@@ -1,4 +1,5 @@
 import { expect, PIP, test } from "./fixtures";
+import { cameraPhoto } from "../support/drawnPictures";
 import { manyWishes } from "../support/storedFamily";
 
 const storedWishes = async (app) => (await app.records("wishes:")).at(-1);
@@ -229,3 +230,28 @@ for (const count of [30, 99])
     await finger.lift();
     await expect.poll(() => placeOf(app, "Ball")).toBe(1);
   });
+
+test("each wish from a many-photo pick comes into view as it arrives", async ({ app, page }) => {
+  await openList(app, unevenWishes(30));
+  await page.evaluate(() => {
+    window.seen = new Set();
+    const watcher = new IntersectionObserver((changes) => {
+      for (const { isIntersecting, target } of changes)
+        if (isIntersecting) window.seen.add(target.ariaLabel);
+    });
+    new MutationObserver(() => {
+      for (const it of document.querySelectorAll('[aria-label^="Drag "]')) watcher.observe(it);
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+  const photo = { name: "a.jpg", mimeType: "", buffer: await cameraPhoto(3000, 2000) };
+  const chooser = page.waitForEvent("filechooser");
+  await app.tap("Start with a picture");
+  await (await chooser).setFiles(Array(8).fill(photo));
+
+  await expect.poll(() => storedTitles(app), { timeout: 60_000 }).toHaveLength(38);
+  const added = (await storedTitles(app)).slice(30);
+  await expect(handle(app, added.at(-1))).toBeInViewport({ ratio: 1 });
+  expect(await page.evaluate(() => [...window.seen])).toEqual(
+    expect.arrayContaining(added.map((title) => `Drag ${title}`)),
+  );
+});

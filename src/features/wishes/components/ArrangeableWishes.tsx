@@ -26,21 +26,23 @@ type Props = { postboxId: string; wishIds: string[] };
 
 /** The only use of the drag library, so that another can take its place. */
 export function ArrangeableWishes({ postboxId, wishIds }: Props) {
-  // A change of rows would make the library drop the card, so new wishes wait for the finger.
-  const [idsWhileHeld, setIdsWhileHeld] = useState<string[]>();
-  const [isSwiping, setIsSwiping] = useState(false);
-  const shownIds = idsWhileHeld ?? wishIds;
+  const [gesture, setGesture] = useState<"drag" | "swipe">();
+  const isHeld = gesture === "drag";
+  // New wishes wait for the finger: they would drop a held card, or scroll a swiped one away.
+  const [shownIds, setShownIds] = useState(wishIds);
+  if (!gesture && shownIds !== wishIds) setShownIds(wishIds);
   const list = useRef<FlatList<string>>(null);
   const newWishInView = useNewWishInView(list, shownIds);
-  const watchDrags = useEdgeScroll(list, idsWhileHeld !== undefined);
+  const watchDrags = useEdgeScroll(list, isHeld);
 
+  const noteSwipe = (isUnderWay: boolean) => setGesture(isUnderWay ? "swipe" : undefined);
   const renderWish = ({ item, drag }: RenderItemParams<string>) => (
-    <SwipeableWish postboxId={postboxId} wishId={item} onDragStart={drag} onSwipe={setIsSwiping} />
+    <SwipeableWish postboxId={postboxId} wishId={item} onDragStart={drag} onSwipe={noteSwipe} />
   );
   const keepNewOrder = ({ from, to }: { from: number; to: number }) => {
     const wishId = shownIds[from];
     if (wishId && from !== to) void attempt(() => moveWish(postboxId, wishId, to));
-    setIdsWhileHeld(undefined);
+    setGesture(undefined);
   };
 
   return (
@@ -50,13 +52,13 @@ export function ArrangeableWishes({ postboxId, wishIds }: Props) {
       data={shownIds}
       keyExtractor={keyOf}
       renderItem={renderWish}
-      onDragBegin={() => setIdsWhileHeld(shownIds)}
+      onDragBegin={() => setGesture("drag")}
       onDragEnd={keepNewOrder}
-      activationDistance={idsWhileHeld ? PAN_AFTER.held : PAN_AFTER.idle}
+      activationDistance={isHeld ? PAN_AFTER.held : PAN_AFTER.idle}
       animationConfig={SETTLING}
       onAnimValInit={watchDrags}
       // A phone's scroll view takes any touch that drifts up or down, a swipe included.
-      scrollEnabled={!isSwiping}
+      scrollEnabled={!gesture}
       // One past the foot of a phone: with fewer, the list hurries to draw three more.
       initialNumToRender={6}
       maxToRenderPerBatch={3}

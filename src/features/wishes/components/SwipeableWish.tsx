@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { useRef, useState, type ComponentType, type PropsWithChildren } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { SwipeRow, type IPropsSwipeRow } from "react-native-swipe-list-view";
+import SwipeRow from "react-native-swipe-list-view/components/SwipeRow";
 
 import { radius, space } from "@/constants/theme";
 import { Glyph } from "@/src/components/ui/Glyph";
 import { themed } from "@/src/components/ui/themed";
-import type { Wish } from "@/src/domain/records";
 import { useWish } from "@/src/hooks/usePostbox";
 import { openedContents } from "@/src/store/familyStore";
 import { attempt } from "@/src/store/toastStore";
@@ -14,9 +13,6 @@ import { toggleFavourite } from "@/src/store/wishActions";
 
 import { confirmDeleteWish, showWishMenu } from "../wishMenu";
 import { WishCard } from "./WishCard";
-
-// The library's types leave out `children`.
-const Row = SwipeRow as unknown as ComponentType<PropsWithChildren<Partial<IPropsSwipeRow<Wish>>>>;
 
 const DELETE_DISTANCE = 80;
 
@@ -51,7 +47,7 @@ export function SwipeableWish({ postboxId, wishId, onDragStart, onSwipe }: Props
   };
 
   return (
-    <Row
+    <SwipeRow
       style={styles.gap}
       disableRightSwipe
       disableHiddenLayoutCalculation
@@ -86,7 +82,7 @@ export function SwipeableWish({ postboxId, wishId, onDragStart, onSwipe }: Props
         onMenu={unlessSwiping(() => showWishMenu(wish))}
         onDragStart={onDragStart}
       />
-    </Row>
+    </SwipeRow>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, type RefObject } from "react";
+import { useCallback, useLayoutEffect, useRef, type RefObject } from "react";
 import type { FlatList } from "react-native-gesture-handler";
 
 /**
@@ -9,15 +9,16 @@ export function useNewWishInView(list: RefObject<FlatList<string> | null>, wishI
   const known = useRef({ count: wishIds.length, height: 0 });
   const awaited = useRef<string>(undefined);
 
-  const follow = () => {
+  const follow = useCallback(() => {
     if (awaited.current === undefined) return;
     list.current?.scrollToOffset({ offset: known.current.height, animated: false });
-  };
+  }, [list]);
 
   useLayoutEffect(() => {
     if (wishIds.length > known.current.count) awaited.current = wishIds.at(-1);
     known.current.count = wishIds.length;
-  }, [wishIds]);
+    follow();
+  }, [wishIds, follow]);
 
   return {
     onContainerLayout: follow,
