@@ -3,7 +3,7 @@ import "./pretendPlatform";
 
 import assert from "node:assert/strict";
 
-import { FamilyApp } from "./familyApp";
+import { JourneyApp } from "./journeyApp";
 import { everydayJourneys } from "./journeys/everyday";
 import { formatOneJourneys } from "./journeys/formatOne";
 import { letterJourneys } from "./journeys/letters";
@@ -38,7 +38,7 @@ async function main() {
     resetPhone();
     clock.now = firstDay;
     try {
-      await journey(new FamilyApp(bundle));
+      await journey(new JourneyApp(bundle));
       console.log(`ok      ${PLATFORM}: ${name}`);
     } catch (error) {
       failures += 1;

@@ -8,7 +8,7 @@ import { noteScreens } from "./screensSeen";
 /** Longer than the app waits before it tidies, or saves a draft. */
 const SETTLED_MS = 5_000;
 
-export class FamilyApp extends ReleaseApp {
+export class JourneyApp extends ReleaseApp {
   open(children) {
     phone.storage = new Map(Object.entries(storedFamily(children)));
     this.launch();
