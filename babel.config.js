@@ -29,6 +29,18 @@ const SHIPPED = {
   },
 };
 
+// Expo adds web streams to every bundle and runs them at launch, for `fetch` and streamed files.
+// The app uses neither; a library that began to would throw in the release journeys.
+const withoutWebStreams = {
+  visitor: {
+    Program({ node }, { filename }) {
+      if (/expo.virtual.streams\.js$/.test(filename)) node.body = [];
+    },
+  },
+};
+
+const PHONE_RELEASE = [["./scripts/trimIndexFiles", { libraries: SHIPPED }], withoutWebStreams];
+
 module.exports = (api) => {
   const isForPhone = api.caller((caller) => ["ios", "android"].includes(caller?.platform));
   return {
@@ -37,7 +49,7 @@ module.exports = (api) => {
     plugins: ["react-native-paper/babel"],
     env: {
       production: {
-        plugins: isForPhone ? [["./scripts/trimIndexFiles", { libraries: SHIPPED }]] : [],
+        plugins: isForPhone ? PHONE_RELEASE : [],
       },
       test: { plugins: ["@babel/plugin-transform-dynamic-import"] },
     },
