@@ -7,8 +7,7 @@ import { composeMail, hasMailAccount } from "@/src/services/mailService";
 import { useFamily } from "./familyStore";
 import { requireParent } from "./parentGate";
 import { decodeLetter } from "./persistence/decoding";
-import { letterIndexOf } from "./persistence/storageKeys";
-import { isStored, loadRecord, saveRecords, storedKeys } from "./persistence/storedRecords";
+import { isStored, loadRecord, saveRecords } from "./persistence/storedRecords";
 import { showToast } from "./toastStore";
 
 const MAIL_TOASTS: Record<MailResult, string> = {
@@ -27,7 +26,11 @@ export async function openKeptLetter(key: string) {
   const letter =
     useFamily.getState().letters[key] ?? (await loadRecord(key, decodeLetter, "This letter"));
   keepInMemory(key, letter);
-  if (!isStored(key)) useFamily.setState({ letterIndex: letterIndexOf(storedKeys()) });
+  if (!isStored(key)) {
+    useFamily.setState(({ letterIndex }) => ({
+      letterIndex: letterIndex.filter((it) => it.key !== key),
+    }));
+  }
   return letter;
 }
 

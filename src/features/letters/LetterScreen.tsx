@@ -1,4 +1,5 @@
 import { ChildPage } from "@/src/components/ChildPage";
+import { OnceSeen } from "@/src/components/OnceSeen";
 import { SealedNotice } from "@/src/components/SealedNotice";
 import { Notice } from "@/src/components/ui/Notice";
 import type { Postbox } from "@/src/domain/records";
@@ -13,7 +14,9 @@ type Props = { postbox: Postbox };
 
 export function LetterScreen({ postbox }: Props) {
   return postbox.status === "sealed" ? (
-    <KeptLetter postbox={postbox} />
+    <OnceSeen>
+      <KeptLetter postbox={postbox} />
+    </OnceSeen>
   ) : (
     <Draft postbox={postbox} />
   );

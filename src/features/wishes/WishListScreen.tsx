@@ -1,3 +1,4 @@
+import { OnceSeen } from "@/src/components/OnceSeen";
 import type { Postbox } from "@/src/domain/records";
 
 import { OpenWishList } from "./components/OpenWishList";
@@ -5,7 +6,9 @@ import { SealedWishList } from "./components/SealedWishList";
 
 export function WishListScreen({ postbox }: { postbox: Postbox }) {
   return postbox.status === "sealed" ? (
-    <SealedWishList postbox={postbox} />
+    <OnceSeen>
+      <SealedWishList postbox={postbox} />
+    </OnceSeen>
   ) : (
     <OpenWishList postbox={postbox} />
   );
