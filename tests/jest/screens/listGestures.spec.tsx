@@ -12,7 +12,7 @@ import { press, startWith, wait } from "./phoneScreens";
 const TALLEST_SCREEN = 1_400;
 const BALL = { title: "Ball", note: "", link: null, favourite: false, picturePath: null };
 
-const panConfig = () => screen.UNSAFE_getByType(GestureDetector).props.gesture.config;
+const pan = () => screen.UNSAFE_getByType(GestureDetector).props.gesture;
 const canScroll = () => screen.UNSAFE_getAllByType(ScrollView).at(-1).props.scrollEnabled;
 const addBall = () => act(() => void addWish(useFamily.getState().postboxes[0].id, BALL));
 
@@ -30,7 +30,7 @@ test("neither the pan nor the scroll view can take a swipe that drifts", async (
   addBall();
   await wait();
   expect(canScroll()).toBe(false);
-  expect(panConfig().activeOffsetYEnd).toBeGreaterThan(TALLEST_SCREEN);
+  expect(pan().config.activeOffsetYEnd).toBeGreaterThan(TALLEST_SCREEN);
   expect(screen.queryByLabelText("Drag Ball")).toBeNull();
 
   act(() => row.handlePanResponderMove({}, { dx: -100, dy: 25 }));
@@ -45,7 +45,20 @@ test("the pan follows a held card, which a new wish does not drop", async () => 
   act(() => screen.getByLabelText("Drag Kite").props.onResponderGrant());
   addBall();
   await wait();
-  expect(panConfig()).toMatchObject({ activeOffsetYStart: -10, activeOffsetYEnd: 10 });
+  expect(pan().config).toMatchObject({ activeOffsetYStart: -10, activeOffsetYEnd: 10 });
   expect(canScroll()).toBe(false);
   expect(screen.queryByLabelText("Drag Ball")).toBeNull();
+});
+
+test("a card is put down when a call takes the touch before the pan has started", async () => {
+  act(() => screen.getByLabelText("Drag Kite").props.onResponderGrant());
+  await wait();
+  expect(canScroll()).toBe(false);
+
+  // Both phones then report this alone: no end, and no finger lifted.
+  act(() => pan().handlers.onFinalize({}, false));
+  await wait();
+  expect(canScroll()).toBe(true);
+  await press("Favourite: Bike", "checkbox");
+  expect(screen.getByLabelText("Favourite: Bike")).toBeChecked();
 });
