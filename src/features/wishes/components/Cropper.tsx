@@ -3,8 +3,7 @@ import { useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, type Ref 
 import { StyleSheet, View } from "react-native";
 import { CropZoom, fitContainer, type CropZoomRefType } from "react-native-zoom-toolkit";
 
-import { size as sizes, space, tinted } from "@/constants/theme";
-import { themed } from "@/src/components/ui/themed";
+import { palettes, size as sizes, space, tinted } from "@/constants/theme";
 import * as geometry from "@/src/domain/pictureFraming";
 import type { Extent, Frame } from "@/src/domain/pictureTrim";
 
@@ -41,7 +40,6 @@ const placed = ({ x, y, width, height }: Frame) => ({
 
 /** The frame stays still, and the picture is moved and pinched behind it. */
 export function Cropper({ ref, page: { bitmap, size }, area, framing, taken, onMoved }: Props) {
-  const styles = useStyles();
   const cropZoom = useRef<CropZoomRefType>(null);
   const { quarterTurns } = framing;
   const seen = geometry.turnedExtent(size, quarterTurns);
@@ -101,15 +99,16 @@ export function Cropper({ ref, page: { bitmap, size }, area, framing, taken, onM
   );
 }
 
-const useStyles = themed((palette) =>
-  StyleSheet.create({
-    centre: { flex: 1, alignItems: "center", justifyContent: "center" },
-    picture: { width: "100%", height: "100%" },
-    taken: {
-      position: "absolute",
-      borderWidth: 1.5,
-      borderColor: palette.pine,
-      backgroundColor: tinted(palette.pine),
-    },
-  }),
-);
+// Most pages are white, whatever the theme.
+const { pine } = palettes.light;
+
+const styles = StyleSheet.create({
+  centre: { flex: 1, alignItems: "center", justifyContent: "center" },
+  picture: { width: "100%", height: "100%" },
+  taken: {
+    position: "absolute",
+    borderWidth: 1.5,
+    borderColor: pine,
+    backgroundColor: tinted(pine),
+  },
+});
