@@ -3,16 +3,15 @@ import { readFileSync, writeFileSync } from "node:fs";
 import subsetFont from "subset-font";
 
 const ICONS = `
-  alert-circle-outline arrow-collapse-up arrow-down arrow-left arrow-right arrow-up bell-off-outline
-  bell-outline bell-ring-outline calendar-star camera-outline cellphone-lock check chevron-right
-  close cog-outline crop-rotate crop-square dots-horizontal drag-horizontal-variant email-outline
-  email-seal-outline emoticon-happy-outline fingerprint fit-to-screen-outline gift-outline
-  image-broken-variant image-outline information-outline link-variant lock-open-variant-outline
-  lock-outline magnify-minus-outline magnify-plus-outline pencil-outline pine-tree-variant-outline
-  plus refresh rotate-right send-outline shield-account-outline star star-outline teddy-bear
-  trash-can-outline weather-night
-  auto-fix content-cut crop-landscape crop-portrait heart-outline shield-lock-outline undo
-  hand-pointing-up`
+  alert-circle-outline arrow-collapse-up arrow-down arrow-left arrow-right arrow-up auto-fix
+  bell-off-outline bell-outline bell-ring-outline calendar-star camera-outline cellphone-lock check
+  chevron-right close cog-outline content-cut crop-landscape crop-portrait crop-rotate crop-square
+  dots-horizontal drag-horizontal-variant email-outline email-seal-outline emoticon-happy-outline
+  fingerprint fit-to-screen-outline gift-outline heart-outline image-broken-variant image-outline
+  information-outline link-variant lock-open-variant-outline lock-outline magnify-minus-outline
+  magnify-plus-outline pencil-outline pine-tree-variant-outline plus refresh rotate-right
+  send-outline shield-account-outline shield-lock-outline star star-outline teddy-bear
+  trash-can-outline undo weather-night`
   .trim()
   .split(/\s+/);
 
