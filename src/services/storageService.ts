@@ -4,7 +4,20 @@ import { Platform } from "react-native";
 // In a browser the store is shared with whatever else was served from the same address.
 const PREFIX = "santa:";
 
-export const readStored = (key: string) => AsyncStorage.getItem(PREFIX + key);
+// iOS keeps a longer value in a file. Given a short one for that key, it deletes the file before it
+// saves its index, and so loses both if that save fails. Spaces after the JSON keep it in its file.
+const SHORTEST_IN_FILE = 1025;
+const keysInFiles = new Set<string>();
+
+function noteLength(key: string, text: string | null) {
+  if (text && text.length >= SHORTEST_IN_FILE && Platform.OS === "ios") keysInFiles.add(key);
+}
+
+export async function readStored(key: string) {
+  const text = await AsyncStorage.getItem(PREFIX + key);
+  noteLength(key, text);
+  return text;
+}
 
 // iOS changes its index of keys in memory, then saves it. After a save that failed, a retry finds
 // nothing left to change and reports success, with the index on disk as it was.
@@ -24,12 +37,17 @@ async function changeStorage(change: Promise<void>) {
   mayIndexBeUnsaved = false;
 }
 
-export const writeStored = (key: string, text: string) =>
-  changeStorage(AsyncStorage.setItem(PREFIX + key, text));
+export function writeStored(key: string, text: string) {
+  noteLength(key, text);
+  const padded = keysInFiles.has(key) ? text.padEnd(SHORTEST_IN_FILE) : text;
+  return changeStorage(AsyncStorage.setItem(PREFIX + key, padded));
+}
 
 /** One transaction on Android, and one save of the index on iOS. */
-export const removeStored = (keys: string[]) =>
-  changeStorage(AsyncStorage.multiRemove(keys.map((key) => PREFIX + key)));
+export async function removeStored(keys: string[]) {
+  await changeStorage(AsyncStorage.multiRemove(keys.map((key) => PREFIX + key)));
+  for (const key of keys) keysInFiles.delete(key);
+}
 
 export async function listStoredKeys() {
   const keys = await AsyncStorage.getAllKeys();

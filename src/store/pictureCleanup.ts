@@ -117,6 +117,6 @@ export async function picturesOwnedBy({ id, photoPath }: Postbox) {
   return {
     pictures: [...new Set([photoPath, ...mentioned, ...dropped])].filter(isPictureFile),
     // A record that is unreadable or cut short could mention more.
-    areAllKnown: texts.every((text) => text?.endsWith("]") || text?.endsWith("]}")),
+    areAllKnown: texts.every((text) => /]}?$/.test(text?.trimEnd().slice(-2) ?? "")),
   };
 }

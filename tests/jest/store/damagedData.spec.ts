@@ -227,6 +227,22 @@ test("a failed write stays in memory, and is retried with the next change", asyn
   expect(storedRecords(`draft:${juno}`)).toMatchObject([{ body: "Three" }]);
 });
 
+test("a long value survives a failed write of a short one", async () => {
+  const long = "Dear Santa. ".repeat(200);
+  saveDraft(juno, long);
+  await relaunch({ step: 0, mode: "full" });
+  await openPostbox(juno);
+  saveDraft(juno, "Short");
+  await relaunch();
+  await openPostbox(juno);
+  expect([family().contents[juno].draft, toasts]).toEqual([long, []]);
+
+  saveDraft(juno, "Short");
+  await relaunch();
+  await openPostbox(juno);
+  expect([family().contents[juno].draft, toasts]).toEqual(["Short", []]);
+});
+
 test("Delete All Data removes set-aside copies, cached pictures and waiting writes", async () => {
   phone.storage.set(keyOf("doors:"), "{");
   await relaunch();
