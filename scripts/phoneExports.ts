@@ -2,9 +2,8 @@ import { readFileSync, statSync } from "node:fs";
 
 const FOLDER = "dist/phones";
 
-/** Under half the model app's 11.57 MB. */
-export const PHONE_SIZE_BUDGET = 5_700_000;
-export const PHONE_SIZE_TARGET = 4_400_000;
+/** Bytecode plus assets, for each platform. */
+export const PHONE_SIZE_BUDGET = 4_400_000;
 
 type Metadata = { fileMetadata: Record<string, { bundle: string; assets: { path: string }[] }> };
 
