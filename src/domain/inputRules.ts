@@ -45,8 +45,13 @@ const wishFormSchema = object({
   link: field((typed) => readLink(typed).problem),
 });
 
-export const wishProblems = (fields: WishFields): Partial<Record<keyof WishFields, string>> =>
-  problemsIn(wishFormSchema, withAddressInLink(fields));
+type WishProblems = Partial<Record<keyof WishFields, string>>;
+
+/** `storedLink` is the wish's link before an edit. Left alone, it is kept to its last mark. */
+export function wishProblems(typed: WishFields, storedLink: string | null = null): WishProblems {
+  const fields = withAddressInLink(typed);
+  return problemsIn(wishFormSchema, fields.link === storedLink ? { ...fields, link: "" } : fields);
+}
 
 export function nicknameProblem(nickname: string, taken: string[]) {
   const schema = object({
@@ -83,10 +88,9 @@ export function refuseIf(problem: string | undefined) {
   if (problem !== undefined) throw new Refusal(problem);
 }
 
-/** `storedLink` is the wish's link before an edit. Left alone, it is kept to its last mark. */
 export function acceptWish(typed: WishFields, storedLink: string | null = null): FrozenWish {
-  const { title, note, link } = wishProblems(typed);
-  refuseIf(title ?? note ?? (typed.link === storedLink ? undefined : link));
+  const { title, note, link } = wishProblems(typed, storedLink);
+  refuseIf(title ?? note ?? link);
   const fields = withAddressInLink(typed);
   return {
     title: tidyLine(fields.title),

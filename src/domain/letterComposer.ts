@@ -10,7 +10,8 @@ const OPENING = "I hope you are well!";
 const THANKS = "Thank you for reading my letter.";
 const FAREWELL = "Have a safe trip, and please give the reindeer a pat from me.";
 const NO_WISHES = "I would love a surprise this Christmas.";
-const MENTIONS_PICTURES = "in my picture";
+const MENTIONS_PICTURES = /things? in my (other )?picture/;
+const MENTIONS_MORE = /(”|pictures?) and more/;
 
 // For each of the favourites and the rest. The whole list is on the sheet anyway.
 const MOST_NAMED = 5;
@@ -23,27 +24,21 @@ const listed = (parts: string[]) =>
 
 function groupOf(wishes: Listed[]) {
   const titles = [...new Set(wishes.flatMap((wish) => (isUnnamedPhoto(wish) ? [] : wish.title)))];
-  // One fewer in a long list, which could otherwise end "and 1 more".
-  const named = titles.length > MOST_NAMED ? titles.slice(0, MOST_NAMED - 1) : titles;
   return {
-    named,
-    more: titles.length - named.length,
+    named: titles.slice(0, MOST_NAMED),
+    hasMore: titles.length > MOST_NAMED,
     photos: wishes.filter(isUnnamedPhoto).length,
   };
 }
 
 type Group = ReturnType<typeof groupOf>;
 
-const sizeOf = ({ named, more, photos }: Group) => named.length + more + photos;
+const sizeOf = ({ named, photos }: Group) => named.length + photos;
 
-function partsOf({ named, more, photos }: Group, pictures = "my") {
+function partsOf({ named, hasMore, photos }: Group, pictures = "my") {
   const photoPart =
     photos > 1 ? `the things in ${pictures} pictures` : `the thing in ${pictures} picture`;
-  return [
-    ...named.map(quoted),
-    ...(photos > 0 ? [photoPart] : []),
-    ...(more > 0 ? [`${more} more`] : []),
-  ];
+  return [...named.map(quoted), ...(photos > 0 ? [photoPart] : []), ...(hasMore ? ["more"] : [])];
 }
 
 function sentence(kind: string, group: Group, pictures?: string) {
@@ -66,14 +61,16 @@ function wishSentences(favourites: Group, others: Group) {
 }
 
 /** For a draft that has the letter already: only what the list has gained since. */
-function withNewWishes(draft: string, groups: Group[]) {
-  const named = groups
-    .flatMap((group) => group.named)
-    .filter((title) => !draft.includes(inSentence(title)));
-  const photos = draft.includes(MENTIONS_PICTURES)
-    ? 0
-    : groups.reduce((sum, group) => sum + group.photos, 0);
-  const parts = partsOf({ named: [...new Set(named)], more: 0, photos });
+function withNewWishes(draft: string, favourites: Listed[], others: Listed[]) {
+  const isNew = (wish: Listed) =>
+    isUnnamedPhoto(wish) ? !MENTIONS_PICTURES.test(draft) : !draft.includes(quoted(wish.title));
+  // "And more" covers all but the favourites that a letter would name.
+  const { named } = groupOf(favourites);
+  const isCovered = (wish: Listed) =>
+    MENTIONS_MORE.test(draft) && !isUnnamedPhoto(wish) && !named.includes(wish.title);
+  const parts = partsOf(
+    groupOf([...favourites, ...others].filter((it) => isNew(it) && !isCovered(it))),
+  );
   if (parts.length === 0) return draft;
   const news = `My list now has ${listed(parts)} on it too.`;
   const thanksAt = draft.lastIndexOf(`\n${THANKS}`);
@@ -83,13 +80,13 @@ function withNewWishes(draft: string, groups: Group[]) {
 
 /** Adds to the draft and takes nothing from it. */
 export function withComposedLetter(draft: string, wishes: Listed[]) {
-  const favourites = groupOf(wishes.filter(({ favourite }) => favourite));
-  const others = groupOf(wishes.filter(({ favourite }) => !favourite));
+  const favourites = wishes.filter(({ favourite }) => favourite);
+  const others = wishes.filter(({ favourite }) => !favourite);
   if ([OPENING, THANKS, FAREWELL].some((line) => draft.includes(line))) {
-    return withNewWishes(draft, [favourites, others]);
+    return withNewWishes(draft, favourites, others);
   }
   const greetsSanta = isBlank(draft) || /^.*(santa|father christmas)/i.test(draft.trimStart());
-  const wishing = [OPENING, ...wishSentences(favourites, others)].join(" ");
+  const wishing = [OPENING, ...wishSentences(groupOf(favourites), groupOf(others))].join(" ");
   return withParagraph(
     greetsSanta ? draft : `${GREETING}\n\n${draft}`,
     `${wishing}\n\n${THANKS} ${FAREWELL}`,

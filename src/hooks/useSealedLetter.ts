@@ -5,7 +5,7 @@ import { useIsParentMode } from "@/src/store/parentGate";
 import { openKeptLetter, openSealedLetter } from "@/src/store/sealedLetterActions";
 import { attempt } from "@/src/store/toastStore";
 
-import { useKeptLetterKey } from "./useLetters";
+import { useIsSealOnDisk, useKeptLetterKey } from "./useLetters";
 
 /** For a parent. Undefined until it has been read, and null if it cannot be. */
 export function useSealedLetter(letterKey: string) {
@@ -18,7 +18,9 @@ export function useSealedLetter(letterKey: string) {
 
 /** The letter that a child's sealed postbox shows, with its key. Undefined and null as above. */
 export function useKeptLetter(postboxId: string) {
-  const letterKey = useKeptLetterKey(postboxId);
+  const newestKey = useKeptLetterKey(postboxId);
+  // While a new seal waits for the disk, the newest kept letter is the one before it.
+  const letterKey = useIsSealOnDisk(postboxId) ? newestKey : undefined;
   const letter = useFamily((family) =>
     letterKey === undefined ? null : family.letters[letterKey],
   );

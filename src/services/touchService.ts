@@ -11,21 +11,29 @@ export const DOUBLE_TAP_MS = 500;
 // Under the 48 points between the centres of two neighbouring controls.
 export const SAME_SPOT = 40;
 
-let touch: (Spot & { isSecond: boolean }) | undefined;
-let lastPress: (TouchMoment & { repeats: boolean }) | undefined;
+type Tap = TouchMoment & { pressed?: "once" | "repeatable" };
+
+/** `follows` is the first tap, if this touch is a second. */
+let touch: (Spot & { follows?: Tap }) | undefined;
+let lastTap: Tap | undefined;
 
 const isNear = (one: Spot, other: Spot) =>
   Math.hypot(one.pageX - other.pageX, one.pageY - other.pageY) < SAME_SPOT;
 
 export function noteTouch({ pageX, pageY, timeStamp }: TouchMoment) {
   const spot = { pageX, pageY };
-  const pause = lastPress && isNear(spot, lastPress) ? timeStamp - lastPress.timeStamp : Infinity;
-  touch = { ...spot, isSecond: pause >= 0 && pause < DOUBLE_TAP_MS };
+  const pause = lastTap && isNear(spot, lastTap) ? timeStamp - lastTap.timeStamp : Infinity;
+  touch = { ...spot, follows: pause >= 0 && pause < DOUBLE_TAP_MS ? lastTap : undefined };
 }
 
-/** For what a touch starts without a press: a drag, or the keyboard. It answers once a touch. */
+/** A tap that presses nothing can move controls too: one on a field lifts Save above the keyboard. */
+export function noteLift(lift: TouchMoment) {
+  if (touch && isNear(lift, touch)) lastTap = lift;
+}
+
+/** Whether a drag or the keyboard is being started by the touch after a press. It answers once. */
 export function takeSecondTouch() {
-  const isSecond = touch?.isSecond ?? false;
+  const isSecond = touch?.follows?.pressed !== undefined;
   if (isSecond) touch = undefined;
   return isSecond;
 }
@@ -36,7 +44,7 @@ export function countsAsPress(press: TouchMoment | undefined, repeats = false) {
   touch = undefined;
   // A screen reader or a keyboard presses without a touch, and is never held back.
   if (!press || !behindIt || !isNear(press, behindIt)) return true;
-  const counts = !behindIt.isSecond || (repeats && lastPress?.repeats === true);
-  lastPress = { ...press, repeats: repeats && counts };
+  const counts = !behindIt.follows || (repeats && behindIt.follows.pressed === "repeatable");
+  lastTap = { ...press, pressed: repeats && counts ? "repeatable" : "once" };
   return counts;
 }

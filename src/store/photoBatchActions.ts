@@ -42,7 +42,7 @@ export async function addPhotoWishes(postboxId: string, addresses: string[]) {
       discardScratchFile(address);
     }
   } catch (error) {
-    // The list was filled, sealed or deleted meanwhile.
+    // The list was filled meanwhile.
     const left = countInWords(batch.total - batch.place + 1, "picture was", "pictures were");
     showToast(`${left} not added. ${messageOf(error)}`);
   }

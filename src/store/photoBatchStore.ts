@@ -15,6 +15,9 @@ export type PhotoBatch = {
 /** By postbox id. */
 export const usePhotoBatches = create<Record<string, PhotoBatch | undefined>>(() => ({}));
 
+export const useIsAddingPhotos = (postboxId: string) =>
+  usePhotoBatches((batches) => Boolean(batches[postboxId]?.job));
+
 /** Stop, or OK on its failures. Those of a batch that is stopped are still shown. */
 export function closeBatch(postboxId: string) {
   const batch = usePhotoBatches.getState()[postboxId];

@@ -13,6 +13,7 @@ import * as keys from "./persistence/storageKeys";
 import * as records from "./persistence/storedRecords";
 import { hasStubbornPictures } from "./persistence/unwantedPictures";
 import { useWaitingChanges } from "./persistence/waitingChanges";
+import { closeBatch } from "./photoBatchStore";
 import { picturesOwnedBy, sweepPictures } from "./pictureCleanup";
 
 /** Saves the list without the deleted postboxes, and only then puts the version key back. */
@@ -52,6 +53,7 @@ export async function deletePostbox(postboxId: string, typedNickname: string) {
   }
   records.refuseIfUnreadable(keys.POSTBOXES_KEY);
   if (!(await askParentAgain("Delete this postbox"))) return false;
+  closeBatch(postboxId);
 
   const isDoomed = (key: string) =>
     key === keys.VERSION_KEY || keys.ownerOf(key) === postboxId || couldNameAnyChild(key);

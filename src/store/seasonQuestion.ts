@@ -2,6 +2,7 @@
 import { joinNames } from "@/src/domain/text";
 
 import { showDialog } from "./dialogStore";
+import { askForParent, isParentModeStillOpen } from "./parentGate";
 import { planNextChristmas, startNextChristmas } from "./seasonActions";
 import { showToast } from "./toastStore";
 
@@ -10,6 +11,10 @@ export async function askToStartChristmas(keepDraftOf?: string) {
   const plan = await planNextChristmas(keepDraftOf);
   const { from, season, isEarly, losingWords, canEmptyLists } = plan;
   const nicknames = losingWords.map(({ nickname }) => nickname);
+  // On a child's screen, the child would otherwise be the only one to see that warning.
+  const needsWitness = nicknames.length > 0 && !isParentModeStillOpen();
+  if (needsWitness && !(await askForParent(`See what Christmas ${season} will clear`))) return;
+
   const paragraphs = [
     isEarly && `Christmas ${from} is not over yet. New letters would go under ${season}.`,
     "Letters and Advent doors start afresh. Wishes and sealed letters stay.",

@@ -124,3 +124,25 @@ test("quick taps that are meant all count", async ({ app, page }) => {
   await quickly(app.control("Next wish"), app.control("Next wish"));
   await expect(app.text("3 of 3")).toBeVisible();
 });
+
+test("a double tap on the letter does not press Review once the keyboard has lifted it", async ({
+  app,
+  page,
+}) => {
+  const withKeyboard = { ...PHONE.viewport, height: 542 };
+  await page.clock.install();
+  await app.openLetter(PIP);
+  await page.setViewportSize(withKeyboard);
+  const { x, y } = await app.centreOf(app.control("Review"));
+  await page.setViewportSize(PHONE.viewport);
+  await page.clock.pauseAt((await page.evaluate("Date.now()")) + 1_000);
+  await page.touchscreen.tap(x, y);
+  await expect(app.field("Your letter")).toBeFocused();
+  await page.setViewportSize(withKeyboard);
+  await page.clock.runFor(300);
+  await page.touchscreen.tap(x, y);
+  await page.clock.runFor(600);
+  await expect(app.control("Seal")).toHaveCount(0);
+  await page.touchscreen.tap(x, y);
+  await expect(app.control("Seal")).toBeVisible();
+});

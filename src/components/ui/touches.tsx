@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 
-import { countsAsPress, noteTouch } from "@/src/services/touchService";
+import { countsAsPress, noteLift, noteTouch } from "@/src/services/touchService";
 
 const momentOf = ({ nativeEvent: { pageX, pageY }, timeStamp }: GestureResponderEvent) => ({
   pageX,
@@ -14,10 +14,15 @@ function watch(event: GestureResponderEvent) {
   return false;
 }
 
+function watchLift({ nativeEvent: { changedTouches }, timeStamp }: GestureResponderEvent) {
+  const [finger] = Array.from(changedTouches);
+  if (finger) noteLift({ pageX: finger.pageX, pageY: finger.pageY, timeStamp });
+}
+
 /** Sees each touch begin, before the control under it does. Every window needs one. */
 export function TouchWatcher({ children }: { children: ReactNode }) {
   return (
-    <View onStartShouldSetResponderCapture={watch} style={styles.fill}>
+    <View onStartShouldSetResponderCapture={watch} onTouchEnd={watchLift} style={styles.fill}>
       {children}
     </View>
   );

@@ -7,18 +7,18 @@ import { useIsDraftUnreadable, useIsSealOnDisk } from "@/src/hooks/useLetters";
 import { usePostboxPart } from "@/src/hooks/usePostbox";
 import { useKeptLetter } from "@/src/hooks/useSealedLetter";
 
-import { Keepsake } from "./components/keepsake/Keepsake";
+import { Keepsake, sheetOfDraft } from "./components/keepsake/Keepsake";
 import { LETTER_PAGE, LetterEditor } from "./components/LetterEditor";
 
 type Props = { postbox: Postbox };
 
 export function LetterScreen({ postbox }: Props) {
-  return postbox.status === "sealed" ? (
+  const isOnDisk = useIsSealOnDisk(postbox.id);
+  if (postbox.status === "writing") return <Draft postbox={postbox} />;
+  return (
     <OnceSeen>
-      <KeptLetter postbox={postbox} />
+      {isOnDisk ? <KeptLetter postbox={postbox} /> : <UnsavedLetter postbox={postbox} />}
     </OnceSeen>
-  ) : (
-    <Draft postbox={postbox} />
   );
 }
 
@@ -31,11 +31,10 @@ function Draft({ postbox }: Props) {
 
 function KeptLetter({ postbox }: Props) {
   const kept = useKeptLetter(postbox.id);
-  const isOnDisk = useIsSealOnDisk(postbox.id);
-  if (kept === null && isOnDisk) return <Unreadable postbox={postbox} />;
+  if (kept === null) return <Unreadable postbox={postbox} />;
   return (
     <ChildPage {...LETTER_PAGE} postbox={postbox} fixed>
-      {kept && isOnDisk && (
+      {kept && (
         <Keepsake
           letter={kept.letter}
           postbox={postbox}
@@ -43,6 +42,21 @@ function KeptLetter({ postbox }: Props) {
           above={<SealedNotice postboxId={postbox.id} />}
         />
       )}
+    </ChildPage>
+  );
+}
+
+/** Sealed, but waiting for the disk: it has no wax yet. */
+function UnsavedLetter({ postbox }: Props) {
+  const draft = usePostboxPart(postbox.id, "draft") ?? "";
+  const wishes = usePostboxPart(postbox.id, "wishes") ?? [];
+  return (
+    <ChildPage {...LETTER_PAGE} postbox={postbox} fixed>
+      <Keepsake
+        letter={sheetOfDraft(postbox, draft, wishes)}
+        postbox={postbox}
+        source={{ postboxId: postbox.id }}
+      />
     </ChildPage>
   );
 }

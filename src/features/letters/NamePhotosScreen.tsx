@@ -19,7 +19,7 @@ import { openedContents } from "@/src/store/familyStore";
 import { renameWishes } from "@/src/store/wishActions";
 
 const problemWith = (wish: Wish, title = "") =>
-  isBlank(title) ? undefined : wishProblems({ ...wish, title, link: "" }).title;
+  isBlank(title) ? undefined : wishProblems({ ...wish, title, link: wish.link ?? "" }).title;
 
 export function NamePhotosScreen({ route }: StaticScreenProps<{ postboxId: string }>) {
   const { postboxId } = route.params;

@@ -3,16 +3,18 @@ import { StackActions, useNavigation, type StaticScreenProps } from "@react-navi
 import { ChildPage } from "@/src/components/ChildPage";
 import { NewChristmasOffer } from "@/src/components/NewChristmasOffer";
 import { PageFrame } from "@/src/components/PageFrame";
+import { BatchProgress } from "@/src/components/pictures/BatchProgress";
 import { ActionButton } from "@/src/components/ui/ActionButton";
-import { finishedLetter, sealProblem } from "@/src/domain/letterText";
+import { sealProblem } from "@/src/domain/letterText";
 import { useIsSealOnDisk } from "@/src/hooks/useLetters";
 import { usePostbox, usePostboxPart } from "@/src/hooks/usePostbox";
 import { useIsSeasonOver } from "@/src/hooks/useSeason";
 import { useSingleAction } from "@/src/hooks/useSingleAction";
 import { sealLetter } from "@/src/store/letterActions";
+import { useIsAddingPhotos } from "@/src/store/photoBatchStore";
 
 import { SealCeremony } from "./components/ceremony/SealCeremony";
-import { Keepsake } from "./components/keepsake/Keepsake";
+import { Keepsake, sheetOfDraft } from "./components/keepsake/Keepsake";
 import { ReviewAdvice } from "./components/ReviewAdvice";
 
 export function ReviewScreen({ route }: StaticScreenProps<{ postboxId: string }>) {
@@ -23,11 +25,11 @@ export function ReviewScreen({ route }: StaticScreenProps<{ postboxId: string }>
   const draft = usePostboxPart(postboxId, "draft");
   const isOnDisk = useIsSealOnDisk(postboxId);
   const isSeasonOver = useIsSeasonOver();
+  const isAddingPhotos = useIsAddingPhotos(postboxId);
   const { run, isBusy } = useSingleAction();
   if (!postbox || !wishes || draft === undefined) return null;
 
-  const { nickname, season } = postbox;
-  const letter = { nickname, season, body: finishedLetter(draft), wishSnapshot: wishes };
+  const letter = sheetOfDraft(postbox, draft, wishes);
   if (isOnDisk) {
     const toCountdown = StackActions.popTo("ChildHub", { postboxId, screen: "Countdown" });
     return (
@@ -42,19 +44,23 @@ export function ReviewScreen({ route }: StaticScreenProps<{ postboxId: string }>
   }
 
   const isWriting = postbox.status === "writing";
+  const isReady = isWriting && !isSeasonOver && !isAddingPhotos && sealProblem(draft) === undefined;
   return (
     <ChildPage
       postbox={postbox}
       title="Review and seal"
       fixed
       footer={
-        <ActionButton
-          label="Seal"
-          icon="email-seal-outline"
-          tone="berry"
-          disabled={!isWriting || isSeasonOver || isBusy || sealProblem(draft) !== undefined}
-          onPress={() => run(() => sealLetter(postboxId))}
-        />
+        <>
+          <BatchProgress postboxId={postboxId} />
+          <ActionButton
+            label="Seal"
+            icon="email-seal-outline"
+            tone="berry"
+            disabled={isBusy || !isReady}
+            onPress={() => run(() => sealLetter(postboxId))}
+          />
+        </>
       }
     >
       <Keepsake

@@ -105,6 +105,9 @@ const waitingAfter = ({ isDoomed }: Deletion) =>
 
 /** One call removes every key, so it is whole without a journal. */
 async function deleteWithoutRoom(deletion: Deletion, doomed: string[], keepsJournal: boolean) {
+  const staysInJournal =
+    keepsJournal &&
+    queue().waiting[0]?.writes.some(({ key, text }) => text && deletion.isDoomed(key));
   const keys = keepsJournal ? doomed : [JOURNAL_KEY, ...doomed];
   const haveGone = await succeeds(removeStored(keys));
   if (!haveGone && !(await haveLeftIndex(doomed))) {
@@ -115,7 +118,7 @@ async function deleteWithoutRoom(deletion: Deletion, doomed: string[], keepsJour
   setWaiting([...waitingAfter(deletion), ...(haveGone ? [] : [anyWrite])], keepsJournal);
   deletion.onCertain();
   await discardPictures(deletion.deletePictures);
-  return (await drain()) || haveGone;
+  return (await drain()) || (haveGone && !staysInJournal);
 }
 
 /**

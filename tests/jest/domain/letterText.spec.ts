@@ -70,7 +70,7 @@ describe("Write it for me", () => {
     ],
     [
       hundred,
-      "My favourite wish is “Toy 100”. My other wishes are “Toy 1”, “Toy 2”, “Toy 3”, “Toy 4” and 95 more.",
+      "My favourite wish is “Toy 100”. My other wishes are “Toy 1”, “Toy 2”, “Toy 3”, “Toy 4”, “Toy 5” and more.",
     ],
     [[photo(1), photo(3)], "My special wishes are the things in my pictures."],
     [
@@ -98,6 +98,17 @@ describe("Write it for me", () => {
         `My list now has “Drum” and the thing in my picture on it too.\n\n${THANKS}`,
       ),
     );
+  });
+
+  test.each([
+    [5, wish("Unicorn"), "“Unicorn”"],
+    [1, wish("reindeer"), "“reindeer”"],
+    [9, wish("Unicorn", true), "“Unicorn”"],
+    [9, wish("Unicorn"), undefined],
+  ])("after a letter of %i wishes, a later tap with %j adds %s", (count, added, news) => {
+    const wishes = hundred.slice(0, count);
+    const later = withComposedLetter(withComposedLetter("", wishes), [...wishes, added]);
+    expect(/now has (.*) on it/.exec(later)?.[1]).toBe(news);
   });
 
   test("it keeps every word, can be sealed, names no numbered photo and adds no second copy", () => {

@@ -47,7 +47,11 @@ test("the draft under Review is kept whenever it was written, and a sibling's lo
   await returnOn("2028-11-18T12:00", [PIP, { ...PIP, nickname: "Juno" }]);
   await press("Pip, Writing");
   await press("Letter", "tab");
+  phone.unlockAnswers = ["user_cancel"];
   await pressAll("Review", "Start Christmas 2028");
+  // A child alone cannot answer that question.
+  expect(button("Start 2028")).toBeNull();
+  await press("Start Christmas 2028");
   expect(screen.getByText(/What Juno wrote but did not seal/)).toBeOnTheScreen();
   await press("Start 2028");
   expect(storedRecords("draft:")).toMatchObject([{ season: 2028, body: PIP.draft }]);

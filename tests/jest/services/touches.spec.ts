@@ -1,4 +1,4 @@
-import { countsAsPress, noteTouch, takeSecondTouch } from "@/src/services/touchService";
+import { countsAsPress, noteLift, noteTouch, takeSecondTouch } from "@/src/services/touchService";
 
 let timeStamp = 0;
 beforeEach(() => void (timeStamp += 10_000));
@@ -40,4 +40,14 @@ test("a second touch starts no drag or typing, and the focus after it is not its
   tap();
   noteTouch({ pageX: 100, pageY: 200, timeStamp: timeStamp + 80 });
   expect([takeSecondTouch(), takeSecondTouch()]).toEqual([true, false]);
+});
+
+test("a double tap on a field may select a word, but presses nothing that the keyboard has lifted", () => {
+  noteTouch({ pageX: 100, pageY: 200, timeStamp });
+  noteLift({ pageX: 100, pageY: 200, timeStamp });
+  noteTouch({ pageX: 100, pageY: 200, timeStamp: timeStamp + 300 });
+  expect([takeSecondTouch(), countsAsPress({ pageX: 100, pageY: 200, timeStamp })]).toEqual([
+    false,
+    false,
+  ]);
 });

@@ -6,6 +6,7 @@ import { saveDraft, sealLetter } from "@/src/store/letterActions";
 import { unlockParentMode } from "@/src/store/parentGate";
 import { flushWrites } from "@/src/store/persistence/writeQueue";
 import { deletePostbox } from "@/src/store/postboxDeletion";
+import { planNextChristmas, startNextChristmas } from "@/src/store/seasonActions";
 import { completeSetup } from "@/src/store/setupActions";
 
 import { failAfter, isAndroid, phone, setAppState } from "../fakes/phone";
@@ -229,4 +230,16 @@ test.each([
   await unlockParentMode();
   await deletePostbox(juno, "Juno");
   expect(filesIn("documents/")).toEqual(filesOf(whole.postboxes[0]));
+});
+
+test("a deletion is not reported while a stuck change's journal has that child's words", async () => {
+  saveDraft(juno, "Juno's own words");
+  const plan = await planNextChristmas(juno);
+  await settle();
+  failAfter(isAndroid ? 1 : 2, "full");
+  await startNextChristmas(plan);
+  expect(phone.storage.get("santa:journal")).toContain("Juno's own words");
+  expect(await deletePostbox(juno, "Juno")).toBe("records");
+  await relaunch();
+  expect(everythingStored()).not.toContain("Juno");
 });

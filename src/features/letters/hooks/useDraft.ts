@@ -12,32 +12,31 @@ export function useDraft(postboxId: string, saved: string) {
   const [typed, setTyped] = useState<string>();
   const unsaved = useRef<string | null>(null);
 
-  const save = useCallback(() => {
-    const body = unsaved.current;
+  const store = useCallback(() => {
+    if (unsaved.current !== null) saveDraft(postboxId, unsaved.current);
     unsaved.current = null;
-    if (body === null) return;
-    void attempt(() => {
-      saveDraft(postboxId, body);
-      // From here the store has the text, and Review may add to it.
-      setTyped(undefined);
-    });
   }, [postboxId]);
 
   useFocusEffect(
     useCallback(() => {
+      const save = () => void attempt(store);
       const timer = setInterval(save, AUTOSAVE_MS);
       const stopWatching = onLosingFocus(save);
       return () => {
         clearInterval(timer);
         stopWatching();
-        save();
+        // Review may add to the stored text. Showing that any sooner would end a dictation on iOS.
+        void attempt(() => {
+          store();
+          setTyped(undefined);
+        });
       };
-    }, [save]),
+    }, [store]),
   );
 
   const write = (body: string) => {
     unsaved.current = body;
     setTyped(body);
   };
-  return { text: typed ?? saved, write, save };
+  return { text: typed ?? saved, write, save: () => void attempt(store) };
 }

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import scenes from "@/assets/art/scenes.json";
 import { ChildPage } from "@/src/components/ChildPage";
+import { BatchProgress } from "@/src/components/pictures/BatchProgress";
 import { ActionButton } from "@/src/components/ui/ActionButton";
 import { Artwork } from "@/src/components/ui/Artwork";
 import { ButtonRow, rowStyles } from "@/src/components/ui/ButtonRow";
@@ -9,13 +10,12 @@ import { RoundButton } from "@/src/components/ui/RoundButton";
 import { Spotlight } from "@/src/components/ui/Spotlight";
 import type { Postbox } from "@/src/domain/records";
 import { useWishIds } from "@/src/hooks/usePostbox";
-import { closeBatch, usePhotoBatches } from "@/src/store/photoBatchStore";
+import { useIsAddingPhotos } from "@/src/store/photoBatchStore";
 import { attempt } from "@/src/store/toastStore";
 import { requireRoomForWish } from "@/src/store/wishActions";
 
 import { PICTURE_SOURCES, type PictureSource } from "../pictureSources";
 import { ArrangeableWishes } from "./ArrangeableWishes";
-import { BatchProgress } from "./BatchProgress";
 
 const PAGE = { title: "My wishes", aboveTabs: true };
 
@@ -23,7 +23,7 @@ export function OpenWishList({ postbox }: { postbox: Postbox }) {
   const navigation = useNavigation();
   const postboxId = postbox.id;
   const wishIds = useWishIds(postboxId);
-  const batch = usePhotoBatches((batches) => batches[postboxId]);
+  const isAddingPhotos = useIsAddingPhotos(postboxId);
   if (!wishIds) return <ChildPage {...PAGE} postbox={postbox} fixed />;
 
   const startWish = (startWith?: PictureSource) =>
@@ -39,7 +39,7 @@ export function OpenWishList({ postbox }: { postbox: Postbox }) {
       fixed={wishIds.length > 0}
       footer={
         <>
-          {batch && <BatchProgress batch={batch} onClose={() => closeBatch(postboxId)} />}
+          <BatchProgress postboxId={postboxId} />
           <ButtonRow>
             <ActionButton
               label="Add a wish"
@@ -54,7 +54,7 @@ export function OpenWishList({ postbox }: { postbox: Postbox }) {
                   label={startLabel}
                   ink={tone}
                   icon={icon}
-                  disabled={source === "library" && Boolean(batch?.job)}
+                  disabled={source === "library" && isAddingPhotos}
                   onPress={() => startWish(source)}
                 />
               ))}

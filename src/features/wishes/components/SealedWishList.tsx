@@ -5,7 +5,7 @@ import type { Postbox } from "@/src/domain/records";
 import { usePostboxPart } from "@/src/hooks/usePostbox";
 import { useKeptLetter } from "@/src/hooks/useSealedLetter";
 
-/** The kept letter's wishes, or the postbox's own if that letter cannot be read. */
+/** The kept letter's wishes, or the postbox's own while that letter is unsaved or unreadable. */
 export function SealedWishList({ postbox }: { postbox: Postbox }) {
   const kept = useKeptLetter(postbox.id);
   const own = usePostboxPart(postbox.id, "wishes");

@@ -66,11 +66,12 @@ export function useWishForm({ postboxId, startWith, ...target }: WishTarget, wis
     picturePath,
     title: isBlank(fields.title) ? titleFor(picturePath, list) : fields.title,
   });
-  const problems = hasTriedSaving ? wishProblems(completed(fields.picturePath)) : {};
+  const findProblems = () => wishProblems(completed(fields.picturePath), own?.link);
+  const problems = hasTriedSaving ? findProblems() : {};
 
   const checkFields = () => {
     setHasTriedSaving(true);
-    return Object.keys(wishProblems(completed(fields.picturePath))).length === 0;
+    return Object.keys(findProblems()).length === 0;
   };
   const saveWith = (picturePath: string | null) => {
     // Photos being added meanwhile may have taken the number that was shown.

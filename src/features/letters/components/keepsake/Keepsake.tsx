@@ -5,7 +5,8 @@ import { size, space } from "@/constants/theme";
 import { InkText } from "@/src/components/ui/InkText";
 import { LongPage } from "@/src/components/ui/LongPage";
 import { usePictureViewer, type Reader } from "@/src/components/wishes/wishSource";
-import type { Postbox, SealedLetter } from "@/src/domain/records";
+import { finishedLetter } from "@/src/domain/letterText";
+import type { Postbox, SealedLetter, Wish } from "@/src/domain/records";
 import { withoutPiles } from "@/src/domain/text";
 
 import { Letterhead } from "./Letterhead";
@@ -16,6 +17,17 @@ import { WishRow, wishRowsOf } from "./WishRow";
 /** A sealed letter, or one that is ready to be: only a sealed one has its date. */
 export type Sheet = Pick<SealedLetter, "nickname" | "season" | "body" | "wishSnapshot"> &
   Partial<Pick<SealedLetter, "sealedAt">>;
+
+export const sheetOfDraft = (
+  { nickname, season }: Postbox,
+  draft: string,
+  wishes: Wish[],
+): Sheet => ({
+  nickname,
+  season,
+  body: finishedLetter(draft),
+  wishSnapshot: wishes,
+});
 
 type Props = Reader & {
   letter: Sheet;

@@ -1,19 +1,23 @@
 import { StyleSheet, View } from "react-native";
 
 import { radius, space } from "@/constants/theme";
-import { ActionButton } from "@/src/components/ui/ActionButton";
-import { Glyph } from "@/src/components/ui/Glyph";
-import { InkText } from "@/src/components/ui/InkText";
-import { Notice } from "@/src/components/ui/Notice";
-import { themed } from "@/src/components/ui/themed";
 import { failureReport } from "@/src/domain/pictureProblems";
-import type { PhotoBatch } from "@/src/store/photoBatchStore";
+import { closeBatch, usePhotoBatches } from "@/src/store/photoBatchStore";
 
-type Props = { batch: PhotoBatch; onClose: () => void };
+import { ActionButton } from "../ui/ActionButton";
+import { Glyph } from "../ui/Glyph";
+import { InkText } from "../ui/InkText";
+import { Notice } from "../ui/Notice";
+import { themed } from "../ui/themed";
 
 /** How far several photos have got, and afterwards which of them failed. */
-export function BatchProgress({ batch: { job, place, total, failures }, onClose }: Props) {
+export function BatchProgress({ postboxId }: { postboxId: string }) {
   const styles = useStyles();
+  const batch = usePhotoBatches((batches) => batches[postboxId]);
+  if (!batch) return null;
+
+  const { job, place, total, failures } = batch;
+  const onClose = () => closeBatch(postboxId);
   if (!job) {
     return (
       <Notice message={failureReport(failures)} icon="image-broken-variant">
