@@ -4,7 +4,7 @@ import { isBlank, tidyLine, tidyParagraphs } from "./text";
 
 export const GREETING = "Dear Santa,";
 
-export const STARTERS = { memory: "My happiest memory this year is", wish: "My Christmas wish is" };
+const STARTERS = { memory: "My happiest memory this year is", wish: "My Christmas wish is" };
 
 export type Starter = keyof typeof STARTERS;
 

@@ -5,7 +5,7 @@
 type Spot = { pageX: number; pageY: number };
 
 /** Timed by the device, so a slow screen in between does not pass for a pause. */
-export type TouchMoment = Spot & { timeStamp: number };
+type TouchMoment = Spot & { timeStamp: number };
 
 export const DOUBLE_TAP_MS = 500;
 // Under the 48 points between the centres of two neighbouring controls.

@@ -27,7 +27,7 @@ import { rescheduleReminders } from "./reminderActions";
 import { refreshToday } from "./todayStore";
 
 /** What a parent is told before agreeing. Nothing beyond it is cleared. */
-export type SeasonPlan = {
+type SeasonPlan = {
   from: number;
   season: number;
   /** The Christmas that it leaves is not over. */
