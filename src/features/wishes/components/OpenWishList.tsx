@@ -26,6 +26,9 @@ export function OpenWishList({ postbox }: { postbox: Postbox }) {
   const isAddingPhotos = useIsAddingPhotos(postboxId);
   if (!wishIds) return <ChildPage {...PAGE} postbox={postbox} fixed />;
 
+  // The list is readied while the first photo is decoded, so that its card shows at once.
+  const hasList = wishIds.length > 0 || isAddingPhotos;
+
   const startWish = (startWith?: PictureSource) =>
     attempt(() => {
       requireRoomForWish(postboxId);
@@ -36,7 +39,7 @@ export function OpenWishList({ postbox }: { postbox: Postbox }) {
     <ChildPage
       {...PAGE}
       postbox={postbox}
-      fixed={wishIds.length > 0}
+      fixed={hasList}
       footer={
         <>
           <BatchProgress postboxId={postboxId} />
@@ -63,7 +66,7 @@ export function OpenWishList({ postbox }: { postbox: Postbox }) {
         </>
       }
     >
-      {wishIds.length > 0 ? (
+      {hasList ? (
         <ArrangeableWishes postboxId={postboxId} wishIds={wishIds} />
       ) : (
         <Spotlight
