@@ -13,8 +13,12 @@ export const pictureAddress: typeof Phone.pictureAddress = async (name) => {
 
 export const listPictureFiles: typeof Phone.listPictureFiles = () => keys<string>(files);
 
-export const keepPictureFile: typeof Phone.keepPictureFile = async (scratchAddress, name) =>
-  set(name, await (await fetch(scratchAddress)).blob(), files);
+export const keepPictureFile: typeof Phone.keepPictureFile = async (scratchAddress, name) => {
+  const file = await (await fetch(scratchAddress)).blob();
+  await set(name, file, files);
+  // As on a phone, its address is then known at once.
+  addresses.set(name, URL.createObjectURL(file));
+};
 
 export const deletePictureFiles: typeof Phone.deletePictureFiles = async (names) => {
   await delMany(names, files);
