@@ -3,7 +3,7 @@ import type { BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { radius, size, tinted, typeScale } from "@/constants/theme";
+import { radius, size, space, tinted, typeScale } from "@/constants/theme";
 import { Glyph, type GlyphName } from "@/src/components/ui/Glyph";
 import { Tappable } from "@/src/components/ui/Tappable";
 import { usePalette } from "@/src/components/ui/themed";
@@ -14,7 +14,7 @@ const BAR_HEIGHT = 68;
 export function useTabBarOptions(): BottomTabNavigationOptions {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
-  const margin = Math.max((useWindowDimensions().width - size.readable) / 2, 0);
+  const margin = Math.max((useWindowDimensions().width - size.readable) / 2, space.xs);
   return {
     headerShown: false,
     tabBarActiveTintColor: palette.primary,
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
   label: { ...typeScale.tag, fontWeight: "normal" },
   tab: {
     justifyContent: "center",
-    marginVertical: 4,
+    marginVertical: space.xs,
     paddingHorizontal: 0,
     borderRadius: radius.button,
   },
