@@ -1,7 +1,7 @@
 /** Write it for me: a short letter in the child's voice, made from their list. */
 import { GREETING, withParagraph } from "./letterText";
 import type { FrozenWish } from "./records";
-import { inSentence, isBlank } from "./text";
+import { inSentence, isBlank, joinWithAnd } from "./text";
 import { isUnnamedPhoto } from "./wishTitles";
 
 type Listed = Pick<FrozenWish, "title" | "favourite" | "picturePath">;
@@ -18,9 +18,6 @@ const MOST_NAMED = 5;
 
 // A title is quoted as a name, so it needs no "a" or "some" to fit its sentence.
 const quoted = (title: string) => `“${inSentence(title)}”`;
-
-const listed = (parts: string[]) =>
-  parts.length > 1 ? `${parts.slice(0, -1).join(", ")} and ${parts.at(-1)}` : parts.join("");
 
 function groupOf(wishes: Listed[]) {
   const titles = [...new Set(wishes.flatMap((wish) => (isUnnamedPhoto(wish) ? [] : wish.title)))];
@@ -44,7 +41,7 @@ function partsOf({ named, hasMore, photos }: Group, pictures = "my") {
 function sentence(kind: string, group: Group, pictures?: string) {
   if (sizeOf(group) === 0) return [];
   return [
-    `My ${kind} ${sizeOf(group) > 1 ? "wishes are" : "wish is"} ${listed(partsOf(group, pictures))}.`,
+    `My ${kind} ${sizeOf(group) > 1 ? "wishes are" : "wish is"} ${joinWithAnd(partsOf(group, pictures))}.`,
   ];
 }
 
@@ -72,7 +69,7 @@ function withNewWishes(draft: string, favourites: Listed[], others: Listed[]) {
     groupOf([...favourites, ...others].filter((it) => isNew(it) && !isCovered(it))),
   );
   if (parts.length === 0) return draft;
-  const news = `My list now has ${listed(parts)} on it too.`;
+  const news = `My list now has ${joinWithAnd(parts)} on it too.`;
   const thanksAt = draft.lastIndexOf(`\n${THANKS}`);
   if (thanksAt < 0) return withParagraph(draft, news);
   return `${draft.slice(0, thanksAt)}\n${news}\n${draft.slice(thanksAt)}`;

@@ -81,8 +81,7 @@ export function inSentence(name: string) {
   return RIGHT_TO_LEFT.test(bare) ? `\u200e\u2068${bare}\u2069\u200e` : bare;
 }
 
-export function joinNames(names: string[]) {
-  const shown = names.map(inSentence);
-  const last = shown.pop() ?? "";
-  return shown.length > 0 ? `${shown.join(", ")} and ${last}` : last;
-}
+export const joinWithAnd = (parts: string[]) =>
+  parts.length > 1 ? `${parts.slice(0, -1).join(", ")} and ${parts.at(-1)}` : parts.join("");
+
+export const joinNames = (names: string[]) => joinWithAnd(names.map(inSentence));

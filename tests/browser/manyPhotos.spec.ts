@@ -3,6 +3,7 @@ import {
   countTouches,
   openList,
   pickerTaps,
+  pickMany,
   storedPicture,
   storedWishes,
   titles,
@@ -10,12 +11,6 @@ import {
 } from "./pictureSteps";
 import { cameraPhoto } from "../support/drawnPictures";
 import { manyWishes } from "../support/storedFamily";
-
-async function pickMany(app, files) {
-  const chooser = app.page.waitForEvent("filechooser");
-  await app.tap("Start with a picture");
-  await (await chooser).setFiles(files.map((buffer) => ({ name: "a.jpg", mimeType: "", buffer })));
-}
 
 /** Each has a height of its own, by which it is known afterwards. */
 const photos = (count, width = 400) =>

@@ -10,6 +10,12 @@ export async function startWith(app, file, name?) {
   await app.control("Turn and trim").waitFor();
 }
 
+export async function pickMany(app, files) {
+  const chooser = app.page.waitForEvent("filechooser");
+  await app.tap("Start with a picture");
+  await (await chooser).setFiles(files.map((buffer) => ({ name: "a.jpg", mimeType: "", buffer })));
+}
+
 export const storedWishes = async (app) => (await app.records("wishes:"))[0];
 
 export const titles = async (app) => (await storedWishes(app)).map(({ title }) => title);

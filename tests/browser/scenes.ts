@@ -1,4 +1,5 @@
 /** The shortest way to each screen, and to each state of one that has other controls. */
+import { pickMany } from "./pictureSteps";
 import { catalogue } from "../support/drawnPictures";
 
 const PAGE = catalogue();
@@ -35,6 +36,11 @@ const pick = (button) => async (app) => {
   await app.control("Turn and trim").waitFor();
 };
 
+const pickBadFiles = (count, until) => async (app) => {
+  await pickMany(app, Array(count).fill(Buffer.from("a shopping list")));
+  await app.control(until).waitFor();
+};
+
 export const SCENES = {
   welcome: async (app) => {
     await app.store({});
@@ -50,6 +56,8 @@ export const SCENES = {
   "delete question": inDecember(PIP, "Move or delete Bike", "Delete"),
   "toy box": inDecember(PIP, "Start with a toy"),
   "wish editor": inDecember(PIP, pick("Start with a picture")),
+  "photos that failed": inDecember(OLA, pickBadFiles(2, "OK")),
+  "too many photos": inDecember(PIP, pickBadFiles(98, "Add the first 97")),
   "leave question": inDecember(PIP, "Bike", type("Note", "Red"), "Back"),
   trim: inDecember(PIP, pick("Start with a picture"), "Turn and trim"),
   viewer: inDecember(PIP, "See the picture of Bike"),
@@ -82,5 +90,7 @@ export const SCENES = {
   "delete postbox": asParent(JUNO, "Delete Postbox", type("Nickname", "Juno")),
   reminders: asParent("Reminders"),
   "next Christmas question": asParent("Start Next Christmas"),
+  "dashboard after an early start": asParent("Start Next Christmas", "Start 2028", "Unlock"),
+  "parent's viewer": asParent(PIP, "See the picture of Bike"),
   "delete all question": asParent("Delete All Data"),
 };
