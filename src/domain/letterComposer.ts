@@ -59,12 +59,14 @@ function wishSentences(favourites: Group, others: Group) {
 
 /** For a draft that has the letter already: only what the list has gained since. */
 function withNewWishes(draft: string, favourites: Listed[], others: Listed[]) {
+  const mentionsPictures = MENTIONS_PICTURES.test(draft);
+  const mentionsMore = MENTIONS_MORE.test(draft);
   const isNew = (wish: Listed) =>
-    isUnnamedPhoto(wish) ? !MENTIONS_PICTURES.test(draft) : !draft.includes(quoted(wish.title));
+    isUnnamedPhoto(wish) ? !mentionsPictures : !draft.includes(quoted(wish.title));
   // "And more" covers all but the favourites that a letter would name.
   const { named } = groupOf(favourites);
   const isCovered = (wish: Listed) =>
-    MENTIONS_MORE.test(draft) && !isUnnamedPhoto(wish) && !named.includes(wish.title);
+    mentionsMore && !isUnnamedPhoto(wish) && !named.includes(wish.title);
   const parts = partsOf(
     groupOf([...favourites, ...others].filter((it) => isNew(it) && !isCovered(it))),
   );

@@ -9,7 +9,7 @@ const STARTERS = { memory: "My happiest memory this year is", wish: "My Christma
 export type Starter = keyof typeof STARTERS;
 
 /** The text after an edit, and where typing goes on. */
-export type Edit = { text: string; cursor: number };
+type Edit = { text: string; cursor: number };
 
 const ANY_STARTER = Object.values(STARTERS).join("|");
 // Two taps on a phone's space bar type a full stop, which finishes nothing.

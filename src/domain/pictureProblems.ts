@@ -1,5 +1,5 @@
 import { Refusal } from "./refusal";
-import { joinNames } from "./text";
+import { joinWithAnd } from "./text";
 
 export const MAX_PICTURE_BYTES = 100 * 1024 * 1024;
 export const MAX_PICTURE_PIXELS = 250_000_000;
@@ -43,7 +43,7 @@ export function failureReport(failures: { place: number; message: string }[]) {
   const lineFor = (cause: string) => {
     const places = failures.flatMap(({ place, message }) => (message === cause ? `${place}` : []));
     if (places.length > MOST_PLACES_LISTED) return `${places.length} pictures: ${cause}`;
-    return `${places.length > 1 ? "Pictures" : "Picture"} ${joinNames(places)}: ${cause}`;
+    return `${places.length > 1 ? "Pictures" : "Picture"} ${joinWithAnd(places)}: ${cause}`;
   };
   return [...new Set(failures.map(({ message }) => message))].map(lineFor).join("\n");
 }

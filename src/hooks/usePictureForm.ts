@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useState } from "react";
 import { shallow } from "zustand/shallow";
 
 import type { PhotoSource } from "@/src/services/pickerService";
@@ -56,9 +56,4 @@ export function usePictureForm<Fields extends object>(options: Options<Fields>) 
         await take(job, await resumeInterruptedPick(job));
       }),
   };
-}
-
-export function useOnOpening(start: () => void) {
-  const startOnce = useEffectEvent(start);
-  useEffect(() => startOnce(), []);
 }

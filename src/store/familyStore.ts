@@ -27,7 +27,7 @@ type Family = {
   letterIndex: LetterEntry[];
   /** Sealed letters that are still waiting for the disk, newest first. */
   unsavedLetters: LetterEntry[];
-  /** Read when a parent opens one. `null` is a letter that could not be read. */
+  /** Read when one comes into view. `null` is a letter that could not be read. */
   letters: Record<string, SealedLetter | null>;
   interruptedWish: InterruptedWish | null;
   interruptedPostbox: InterruptedPostbox | null;

@@ -20,7 +20,7 @@ import {
 import { askForParent, lockParentMode } from "./parentGate";
 import * as keys from "./persistence/storageKeys";
 import { refuseIfUnreadable, saveRecords } from "./persistence/storedRecords";
-import { usePhotoBatches } from "./photoBatchStore";
+import { isAddingPhotos } from "./photoBatchStore";
 import { refreshToday } from "./todayStore";
 
 /** A draft past the limit is kept too; it only cannot be sealed. */
@@ -79,7 +79,7 @@ export async function sealLetter(postboxId: string) {
   refuseIfUnreadable(keys.wishesKey(postboxId), keys.draftKey(postboxId), keys.POSTBOXES_KEY);
   refuseIf(sealProblem(reviewed.draft));
   refuseIfSeasonOver(postboxId, now());
-  if (usePhotoBatches.getState()[postboxId]?.job) {
+  if (isAddingPhotos(postboxId)) {
     throw new Refusal("Your pictures are still being added. Seal it when they are all there.");
   }
   if (!(await askForParent("Seal this letter"))) return false;

@@ -15,8 +15,11 @@ export type PhotoBatch = {
 /** By postbox id. */
 export const usePhotoBatches = create<Record<string, PhotoBatch | undefined>>(() => ({}));
 
+export const isAddingPhotos = (postboxId: string, batches = usePhotoBatches.getState()) =>
+  Boolean(batches[postboxId]?.job);
+
 export const useIsAddingPhotos = (postboxId: string) =>
-  usePhotoBatches((batches) => Boolean(batches[postboxId]?.job));
+  usePhotoBatches((batches) => isAddingPhotos(postboxId, batches));
 
 /** Stop, or OK on its failures. Those of a batch that is stopped are still shown. */
 export function closeBatch(postboxId: string) {

@@ -5,7 +5,7 @@ import { NewChristmasOffer } from "@/src/components/NewChristmasOffer";
 import { PageFrame } from "@/src/components/PageFrame";
 import { BatchProgress } from "@/src/components/pictures/BatchProgress";
 import { ActionButton } from "@/src/components/ui/ActionButton";
-import { sealProblem } from "@/src/domain/letterText";
+import { letterProblem } from "@/src/domain/inputRules";
 import { useIsSealOnDisk } from "@/src/hooks/useLetters";
 import { usePostbox, usePostboxPart } from "@/src/hooks/usePostbox";
 import { useIsSeasonOver } from "@/src/hooks/useSeason";
@@ -43,8 +43,9 @@ export function ReviewScreen({ route }: StaticScreenProps<{ postboxId: string }>
     );
   }
 
+  const problem = letterProblem(letter.body);
   const isWriting = postbox.status === "writing";
-  const isReady = isWriting && !isSeasonOver && !isAddingPhotos && sealProblem(draft) === undefined;
+  const isReady = isWriting && !isSeasonOver && !isAddingPhotos && problem === undefined;
   return (
     <ChildPage
       postbox={postbox}
@@ -72,7 +73,13 @@ export function ReviewScreen({ route }: StaticScreenProps<{ postboxId: string }>
           (isSeasonOver ? (
             <NewChristmasOffer postboxId={postboxId} />
           ) : (
-            <ReviewAdvice postboxId={postboxId} draft={draft} wishes={wishes} />
+            <ReviewAdvice
+              problem={problem}
+              isEmpty={letter.body === ""}
+              postboxId={postboxId}
+              draft={draft}
+              wishes={wishes}
+            />
           ))
         }
       />

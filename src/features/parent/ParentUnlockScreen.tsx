@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useState } from "react";
 
 import scenes from "@/assets/art/scenes.json";
 import { PageFrame } from "@/src/components/PageFrame";
@@ -7,6 +7,7 @@ import { Artwork } from "@/src/components/ui/Artwork";
 import { Notice } from "@/src/components/ui/Notice";
 import { Spotlight } from "@/src/components/ui/Spotlight";
 import { messageOf } from "@/src/domain/refusal";
+import { useOnOpening } from "@/src/hooks/useOnOpening";
 import { unlockParentMode } from "@/src/store/parentGate";
 
 /** `promptsAtOnce` is for arriving here on purpose, not for Parent Mode running out. */
@@ -18,8 +19,7 @@ export function ParentUnlockScreen({ promptsAtOnce }: { promptsAtOnce: boolean }
       (error: unknown) => setProblem(messageOf(error)),
     );
 
-  const onArrival = useEffectEvent(() => promptsAtOnce && unlock());
-  useEffect(() => void onArrival(), []);
+  useOnOpening(() => promptsAtOnce && unlock());
 
   return (
     <PageFrame

@@ -3,25 +3,30 @@ import { useNavigation } from "@react-navigation/native";
 import { ActionButton } from "@/src/components/ui/ActionButton";
 import { Notice } from "@/src/components/ui/Notice";
 import { withComposedLetter } from "@/src/domain/letterComposer";
-import { finishedLetter, sealProblem } from "@/src/domain/letterText";
 import type { Wish } from "@/src/domain/records";
 import { isUnnamedPhoto } from "@/src/domain/wishTitles";
 import { saveDraft } from "@/src/store/letterActions";
 import { attempt } from "@/src/store/toastStore";
 
-type Props = { postboxId: string; draft: string; wishes: Wish[] };
+type Props = {
+  postboxId: string;
+  draft: string;
+  wishes: Wish[];
+  /** Why the letter cannot be sealed, if it cannot. */
+  problem: string | undefined;
+  isEmpty: boolean;
+};
 
 /** What to do before sealing, each with the way to do it. */
-export function ReviewAdvice({ postboxId, draft, wishes }: Props) {
+export function ReviewAdvice({ postboxId, draft, wishes, problem, isEmpty }: Props) {
   const navigation = useNavigation();
-  const problem = sealProblem(draft);
   const [unnamed, ...moreUnnamed] = wishes.filter(isUnnamedPhoto);
 
   if (problem !== undefined) {
     const compose = () => saveDraft(postboxId, withComposedLetter(draft, wishes));
     return (
       <Notice message={problem}>
-        {finishedLetter(draft) === "" && (
+        {isEmpty && (
           <ActionButton label="Write it for me" icon="auto-fix" onPress={() => attempt(compose)} />
         )}
         <ActionButton
