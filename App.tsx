@@ -8,12 +8,12 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { TroubleScreen } from "@/src/components/TroubleScreen";
 import { loadFonts } from "@/src/components/ui/fonts";
-import { FixedScheme } from "@/src/components/ui/themed";
+import { ColourScheme } from "@/src/components/ui/themed";
 import { TouchWatcher } from "@/src/components/ui/touches";
 import { FamilyRoot } from "@/src/navigation/FamilyRoot";
 import { startGestures } from "@/src/services/gestureService";
 import { useFamily } from "@/src/store/familyStore";
-import { openFamily } from "@/src/store/launch";
+import { openFamily } from "@/src/store/lifecycle/launch";
 
 // Started before anything is drawn, so that they load while the family is being read.
 const fontsLoaded = loadFonts();
@@ -47,7 +47,7 @@ export function App() {
         <SafeAreaProvider>
           <StatusBar style="auto" />
           {canShow && (
-            <FixedScheme value={scheme}>
+            <ColourScheme value={scheme}>
               <ErrorBoundary FallbackComponent={Crashed}>
                 {phase === "ready" && <FamilyRoot />}
                 {phase === "madeByNewerApp" && (
@@ -64,7 +64,7 @@ export function App() {
                   />
                 )}
               </ErrorBoundary>
-            </FixedScheme>
+            </ColourScheme>
           )}
         </SafeAreaProvider>
       </TouchWatcher>

@@ -11,7 +11,7 @@ const path = require("node:path");
 const DATABASE_CAP_MB = 256;
 
 // Android drops an app's whole cloud backup past 25 MB, so the cloud takes the letters (the
-// database) and a folder of thumbnails that src/store/thumbnailBackup.ts keeps small enough.
+// database) and a folder of thumbnails that src/store/pictures/thumbnailBackup.ts keeps small enough.
 // A device-to-device transfer has no cap and takes the pictures too.
 const LETTERS = `<include domain="database" path="." /><include domain="file" path="thumbnail-backup" />`;
 const PICTURES = `<include domain="file" path="pictures" />`;

@@ -2,7 +2,7 @@ import { Modal, ScrollView, StyleSheet, useWindowDimensions } from "react-native
 import { Dialog } from "react-native-paper";
 
 import { radius, size, space } from "@/constants/theme";
-import { dismissDialog, useDialog } from "@/src/store/dialogStore";
+import { dismissDialog, useDialog } from "@/src/store/ui/dialogStore";
 
 import { ActionButton } from "./ui/ActionButton";
 import { InkText } from "./ui/InkText";

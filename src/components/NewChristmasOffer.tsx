@@ -1,7 +1,7 @@
 import { seasonAfter } from "@/src/domain/seasons";
 import { useIsSeasonOver, useSeason } from "@/src/hooks/useSeason";
 import { useSingleAction } from "@/src/hooks/useSingleAction";
-import { askToStartChristmas } from "@/src/store/seasonQuestion";
+import { askToStartChristmas } from "@/src/store/actions/seasonQuestion";
 import { useToday } from "@/src/store/todayStore";
 
 import { ActionButton } from "./ui/ActionButton";

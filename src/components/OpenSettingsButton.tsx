@@ -1,12 +1,12 @@
 import { openDeviceSettings } from "@/src/services/deviceSettingsService";
-import { askForParent, isParentModeStillOpen } from "@/src/store/parentGate";
-import { attempt } from "@/src/store/toastStore";
+import { askForParent, isParentModeOpen } from "@/src/store/parentGate";
+import { attempt } from "@/src/store/ui/toastStore";
 
 import { ActionButton } from "./ui/ActionButton";
 
 /** It leaves the app, which a child may not do alone. */
 async function openForParent() {
-  if (isParentModeStillOpen() || (await askForParent("Open Settings"))) await openDeviceSettings();
+  if (isParentModeOpen() || (await askForParent("Open Settings"))) await openDeviceSettings();
 }
 
 export function OpenSettingsButton() {

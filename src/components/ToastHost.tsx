@@ -3,7 +3,7 @@ import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { radius, size, space } from "@/constants/theme";
-import { hideToast, useToast } from "@/src/store/toastStore";
+import { hideToast, useToast } from "@/src/store/ui/toastStore";
 
 import { InkText } from "./ui/InkText";
 import { themed } from "./ui/themed";

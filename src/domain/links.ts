@@ -5,7 +5,7 @@ import {
   isBlank,
   isTooBigToStore,
   lengthProblem,
-  withoutPiles,
+  withoutExcessAccents,
   withoutPlaceholders,
   withPlainLineBreaks,
 } from "./text";
@@ -63,8 +63,8 @@ export function readLink(typed: string): LinkReading {
   if (found === undefined) return refused(PROBLEMS.notALink);
   if (others.length > 0) return refused(PROBLEMS.several);
   const { address, mayGoOn } = found;
-  // Parsing normalises the host, which takes seconds over a pile of marks.
-  if (withoutPiles(address) !== address) return refused(PROBLEMS.notALink);
+  // Parsing normalises the host, which takes seconds over thousands of accents.
+  if (withoutExcessAccents(address) !== address) return refused(PROBLEMS.notALink);
   if (HIDDEN.test(address)) return refused(PROBLEMS.control);
 
   const url = parse(address);

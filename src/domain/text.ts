@@ -3,10 +3,10 @@ import { collectGraphemes, countGraphemes } from "unicode-segmenter/grapheme";
 // The longest emoji. Bounding code units too keeps every record under Android's 2 MB per value.
 export const MOST_UNITS_PER_CHARACTER = 15;
 
-/** In code units. No writing puts this much on one letter, and laying out a pile takes seconds. */
-export const TALLEST_PILE = 64;
+/** In code units. No writing puts this much on one letter, and laying out more can take seconds. */
+export const OVERLONG_CHARACTER = 64;
 // Nothing below U+0300 joins the letter before it, so most text is never split into characters.
-const POSSIBLE_PILE = new RegExp(`[\\u0300-\\uffff]{${TALLEST_PILE},}`, "g");
+const POSSIBLE_EXCESS = new RegExp(`[\\u0300-\\uffff]{${OVERLONG_CHARACTER},}`, "g");
 
 const LINE_BREAKS = /\r\n?|[\v\f\u001c-\u001e\u0085\u2028\u2029]/g;
 const CONTROLS = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f]/g;
@@ -14,11 +14,11 @@ const PLACEHOLDERS = /[\ufeff\ufff9-\ufffc]/g;
 const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const INVISIBLE = /[\u00ad\u200b-\u200d\u2060-\u2064\u2800\u3164\ufe0e\ufe0f]/g;
 
-/** Cuts any character with a pile of marks on it down to its start. */
-export const withoutPiles = (text: string) =>
-  text.replace(POSSIBLE_PILE, (run) =>
+/** Cuts any character with more accents than that down to its start. */
+export const withoutExcessAccents = (text: string) =>
+  text.replace(POSSIBLE_EXCESS, (run) =>
     collectGraphemes(run)
-      .map((character) => (character.length < TALLEST_PILE ? character : [...character][0]))
+      .map((character) => (character.length < OVERLONG_CHARACTER ? character : [...character][0]))
       .join(""),
   );
 
@@ -36,7 +36,8 @@ const visiblePart = (text: string) => plain(withoutDirectionMarks(text).replace(
 
 export const isBlank = (text: string) => visiblePart(text) === "";
 
-export const tidyParagraphs = (text: string) => (isBlank(text) ? "" : withoutPiles(plain(text)));
+export const tidyParagraphs = (text: string) =>
+  isBlank(text) ? "" : withoutExcessAccents(plain(text));
 
 export const tidyLine = (text: string) => tidyParagraphs(text).replace(/\s+/g, " ");
 

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 
-import { checkReminderPermission, useReminders } from "@/src/store/reminderActions";
+import { checkReminderPermission, useReminders } from "@/src/store/actions/reminderActions";
 
 /** Reminders are chosen, but the device will not show them. */
 export function useAreRemindersBlocked() {

@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
-import { confirmLoss } from "@/src/store/dialogStore";
-import { attempt } from "@/src/store/toastStore";
+import { confirmLoss } from "@/src/store/ui/dialogStore";
+import { attempt } from "@/src/store/ui/toastStore";
 
 type Options = {
   hasChanges: boolean;

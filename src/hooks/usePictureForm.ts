@@ -2,9 +2,9 @@ import { useEffect, useState } from "react";
 import { shallow } from "zustand/shallow";
 
 import type { PhotoSource } from "@/src/services/pickerService";
-import { pickPhotos, resumeInterruptedPick } from "@/src/store/pictureActions";
-import { holdPicture, releasePictures } from "@/src/store/pictureCleanup";
-import type { PictureJob } from "@/src/store/pictureJobs";
+import { pickPhotos, resumeInterruptedPick } from "@/src/store/pictures/pictureActions";
+import { holdPicture, releasePictures } from "@/src/store/pictures/pictureCleanup";
+import type { PictureJob } from "@/src/store/pictures/pictureJobs";
 
 import { useLeaveGuard } from "./useLeaveGuard";
 import { usePictureWork } from "./usePictureWork";

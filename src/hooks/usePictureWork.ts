@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from "react";
 
 import type { Refusal } from "@/src/domain/refusal";
-import { forgetForms } from "@/src/store/interruptedForms";
-import { explainFailure } from "@/src/store/pictureActions";
-import { endJob, isWanted, startJob, type PictureJob } from "@/src/store/pictureJobs";
+import { forgetForms } from "@/src/store/pictures/interruptedForms";
+import { explainFailure } from "@/src/store/pictures/pictureActions";
+import { endJob, isWanted, startJob, type PictureJob } from "@/src/store/pictures/pictureJobs";
 
 export type PictureWork = ReturnType<typeof usePictureWork>;
 

@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { useShallow } from "zustand/react/shallow";
 
 import { findPostbox, useFamily, type PostboxContents } from "@/src/store/familyStore";
-import { openPostbox } from "@/src/store/postboxContents";
+import { openPostbox } from "@/src/store/lifecycle/postboxContents";
 
 /** Undefined once it has been deleted, while its screen slides away. */
 export const usePostbox = (postboxId: string | undefined) =>

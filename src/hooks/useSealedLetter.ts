@@ -1,9 +1,9 @@
 import { useEffect } from "react";
 
+import { openKeptLetter, openSealedLetter } from "@/src/store/actions/sealedLetterActions";
 import { useFamily } from "@/src/store/familyStore";
 import { useIsParentMode } from "@/src/store/parentGate";
-import { openKeptLetter, openSealedLetter } from "@/src/store/sealedLetterActions";
-import { attempt } from "@/src/store/toastStore";
+import { attempt } from "@/src/store/ui/toastStore";
 
 import { useIsSealOnDisk, useKeptLetterKey } from "./useLetters";
 

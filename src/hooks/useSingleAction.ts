@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { attempt } from "@/src/store/toastStore";
+import { attempt } from "@/src/store/ui/toastStore";
 
 /** For an action that takes a while: it cannot be started again meanwhile. A refusal is a toast. */
 export function useSingleAction() {

@@ -8,9 +8,9 @@ import { useEffect, useState } from "react";
 import { DialogHost } from "@/src/components/DialogHost";
 import { ToastHost } from "@/src/components/ToastHost";
 import { usePalette } from "@/src/components/ui/themed";
-import { onLeavingApp } from "@/src/services/appStateService";
+import { forgetOwnSheet, onLeavingApp } from "@/src/services/appStateService";
 import { useFamily } from "@/src/store/familyStore";
-import { startHousekeeping } from "@/src/store/housekeeping";
+import { startHousekeeping } from "@/src/store/lifecycle/housekeeping";
 import { lockParentMode } from "@/src/store/parentGate";
 
 import { FamilyStack } from "./FamilyStack";
@@ -26,6 +26,7 @@ export function FamilyRoot() {
   useEffect(() => startHousekeeping(), []);
 
   useEffect(() => {
+    forgetOwnSheet();
     const stopWatching = onLeavingApp(lockParentMode);
     return () => {
       stopWatching();

@@ -3,8 +3,8 @@ import { useEffect, useState, type ReactNode } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { ParentUnlockScreen } from "@/src/features/parent/ParentUnlockScreen";
-import { dismissDialog } from "@/src/store/dialogStore";
-import { isParentModeStillOpen, useIsParentMode } from "@/src/store/parentGate";
+import { enforceParentDeadline, useIsParentMode } from "@/src/store/parentGate";
+import { dismissDialog } from "@/src/store/ui/dialogStore";
 
 /** Covers a parent screen while locked. The screen stays mounted, so a form keeps its text. */
 export function ParentGuard({ children }: { children: ReactNode }) {
@@ -14,7 +14,8 @@ export function ParentGuard({ children }: { children: ReactNode }) {
   if (isOpen && !hasBeenOpen) setHasBeenOpen(true);
 
   useEffect(() => {
-    if (!isFocused || isParentModeStillOpen()) return;
+    if (!isFocused) return;
+    if (isOpen) return enforceParentDeadline();
     Keyboard.dismiss();
     dismissDialog();
   }, [isOpen, isFocused]);

@@ -1,5 +1,5 @@
 import { useFamily } from "@/src/store/familyStore";
-import { isParentModeStillOpen } from "@/src/store/parentGate";
+import { isParentModeOpen } from "@/src/store/parentGate";
 
 import type { Route } from "./routes";
 
@@ -17,7 +17,7 @@ function unfinishedRoutes(): Route[] {
     const postboxId = interruptedPostbox.postboxId ?? undefined;
     return [{ name: "PostboxForm", params: { postboxId, startWith: "interruptedPick" } }];
   }
-  const hasJustSetUp = postboxes.length === 0 && isParentModeStillOpen();
+  const hasJustSetUp = postboxes.length === 0 && isParentModeOpen();
   return hasJustSetUp ? [{ name: "PostboxForm", params: { isSetupStep: true } }] : [];
 }
 

@@ -7,7 +7,7 @@ import { radius, size, space, tinted, typeScale } from "@/constants/theme";
 import { Glyph, type GlyphName } from "@/src/components/ui/Glyph";
 import { Tappable } from "@/src/components/ui/Tappable";
 import { usePalette } from "@/src/components/ui/themed";
-import { SEAL_FIRST_MESSAGE } from "@/src/store/doorActions";
+import { SEAL_FIRST_MESSAGE } from "@/src/store/actions/doorActions";
 
 const BAR_HEIGHT = 68;
 

@@ -28,20 +28,26 @@ export function lockParentMode() {
   useParentGate.setState({ session: null });
 }
 
-/** Timers stop while a phone sleeps, so the deadline is checked at each action. */
-export function isParentModeStillOpen() {
+/** Goes by the clocks, since timers stop while a phone sleeps. */
+export function isParentModeOpen() {
   const { session } = useParentGate.getState();
   if (!session) return false;
   const time = now().getTime();
   const elapsed = Math.max(time - session.openedAt, performance.now() - session.openedAtUptime);
-  const isOpen = time >= session.lastSeenAt && elapsed < PARENT_MODE_MS;
-  if (isOpen) useParentGate.setState({ session: { ...session, lastSeenAt: time } });
-  else lockParentMode();
-  return isOpen;
+  return time >= session.lastSeenAt && elapsed < PARENT_MODE_MS;
+}
+
+/** Locks if the time is up. Otherwise it notes the time, which shows a clock set back later. */
+export function enforceParentDeadline() {
+  const { session } = useParentGate.getState();
+  if (!session) return;
+  if (!isParentModeOpen()) return lockParentMode();
+  useParentGate.setState({ session: { ...session, lastSeenAt: now().getTime() } });
 }
 
 export function requireParent() {
-  if (!isParentModeStillOpen()) throw new Refusal("Parent Mode is locked. Unlock it to do that.");
+  enforceParentDeadline();
+  if (!isParentModeOpen()) throw new Refusal("Parent Mode is locked. Unlock it to do that.");
 }
 
 /** Raises the device's prompt. A second call while it is up gets `false`. */

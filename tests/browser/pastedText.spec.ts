@@ -12,12 +12,12 @@ async function paste(field: Locator, text: string) {
   await field.press("ControlOrMeta+v");
 }
 
-const PILE = `e${"\u0301".repeat(40_000)}`;
+const ACCENTS = `e${"\u0301".repeat(40_000)}`;
 
 for (const [name, pasted, refusal] of [
   ["10 MB of lines", "Ho ho ho, a line\r\n".repeat(600_000), /far too long/],
   ["10 MB of emoji", "🎄".repeat(2_500_000), /far too long/],
-  ["a pile of marks", PILE, /far too long|piled on one letter/],
+  ["thousands of accents", ACCENTS, /far too long|accents on one letter/],
 ] as const) {
   test(`${name} is refused by every field, which keeps its text`, async ({ app }) => {
     const expectRefusal = async (label: string, earlier: string) => {
@@ -49,8 +49,8 @@ for (const [name, pasted, refusal] of [
   });
 }
 
-test("a stored draft with a pile of marks can be written on and sealed", async ({ app }) => {
-  await app.open([{ ...PIP, draft: `Dear Santa, caf${PILE}` }]);
+test("a stored draft with thousands of accents can be written on and sealed", async ({ app }) => {
+  await app.open([{ ...PIP, draft: `Dear Santa, caf${ACCENTS}` }]);
   await app.postbox("Pip");
   await app.tab("Letter");
   await expect(app.field("Your letter")).toHaveValue("Dear Santa, cafe\u0301");

@@ -1,22 +1,22 @@
 /** Runs the real store on the pretend phone. */
 import { removeStored } from "@/src/services/storageService";
-import { useDialog } from "@/src/store/dialogStore";
+import { saveDraft, sealLetter } from "@/src/store/actions/letterActions";
+import { createPostbox } from "@/src/store/actions/postboxActions";
+import { useReminders } from "@/src/store/actions/reminderActions";
+import { openSealedLetter } from "@/src/store/actions/sealedLetterActions";
+import { planNextChristmas, startNextChristmas } from "@/src/store/actions/seasonActions";
+import { completeSetup } from "@/src/store/actions/setupActions";
+import { addWish, editWish } from "@/src/store/actions/wishActions";
 import { useFamily } from "@/src/store/familyStore";
-import { tidyAfterLaunch } from "@/src/store/housekeeping";
-import { openFamily } from "@/src/store/launch";
-import { saveDraft, sealLetter } from "@/src/store/letterActions";
+import { tidyAfterLaunch } from "@/src/store/lifecycle/housekeeping";
+import { openFamily } from "@/src/store/lifecycle/launch";
+import { openPostbox } from "@/src/store/lifecycle/postboxContents";
 import { lockParentMode, unlockParentMode, useParentGate } from "@/src/store/parentGate";
 import { useWaitingChanges } from "@/src/store/persistence/waitingChanges";
-import { abandonImport } from "@/src/store/pictureActions";
-import { forgetPictures, releasePictures } from "@/src/store/pictureCleanup";
-import { createPostbox } from "@/src/store/postboxActions";
-import { openPostbox } from "@/src/store/postboxContents";
-import { useReminders } from "@/src/store/reminderActions";
-import { openSealedLetter } from "@/src/store/sealedLetterActions";
-import { planNextChristmas, startNextChristmas } from "@/src/store/seasonActions";
-import { completeSetup } from "@/src/store/setupActions";
-import { useToast } from "@/src/store/toastStore";
-import { addWish, editWish } from "@/src/store/wishActions";
+import { abandonImport } from "@/src/store/pictures/pictureActions";
+import { forgetPictures, releasePictures } from "@/src/store/pictures/pictureCleanup";
+import { useDialog } from "@/src/store/ui/dialogStore";
+import { useToast } from "@/src/store/ui/toastStore";
 
 import { webpOfSize } from "./fakes/imageManipulator";
 import { failAfter, phone } from "./fakes/phone";

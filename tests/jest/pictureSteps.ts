@@ -1,6 +1,6 @@
 /** What an editor does with a photo, without the editor. */
-import * as steps from "@/src/store/pictureActions";
-import { endJob, isWanted, startJob } from "@/src/store/pictureJobs";
+import * as steps from "@/src/store/pictures/pictureActions";
+import { endJob, isWanted, startJob } from "@/src/store/pictures/pictureJobs";
 
 async function inJob(work) {
   const job = startJob();

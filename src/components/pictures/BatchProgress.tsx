@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { radius, space } from "@/constants/theme";
 import { failureReport } from "@/src/domain/pictureProblems";
-import { closeBatch, usePhotoBatches } from "@/src/store/photoBatchStore";
+import { closeBatch, usePhotoBatches } from "@/src/store/pictures/photoBatchStore";
 
 import { ActionButton } from "../ui/ActionButton";
 import { Glyph } from "../ui/Glyph";

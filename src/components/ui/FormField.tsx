@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import { radius, size, space, typeScale } from "@/constants/theme";
 import { cutOffFor, entryProblem, FIELD_ROOM } from "@/src/domain/fieldBounds";
-import { withoutPiles } from "@/src/domain/text";
+import { withoutExcessAccents } from "@/src/domain/text";
 import { takeSecondTouch } from "@/src/services/touchService";
 
 import { InkText } from "./InkText";
@@ -64,8 +64,8 @@ export function FormField(props: Props) {
         ref={typing}
         selection={caret === placedCaret ? undefined : caret}
         onSelectionChange={() => setPlacedCaret(caret)}
-        // A stored draft may hold a pile.
-        value={withoutPiles(value)}
+        // A stored draft may have them.
+        value={withoutExcessAccents(value)}
         maxLength={cutOffFor(room)}
         onChangeText={(text) => admits(text) && onChangeText(text)}
         aria-label={label}

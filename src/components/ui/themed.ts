@@ -2,10 +2,10 @@ import { createContext, use } from "react";
 
 import { palettes, type Palette } from "@/constants/theme";
 
-/** The root gives the device's theme, so that only it listens to the device. A part may fix its own. */
-export const FixedScheme = createContext<"light" | "dark">("light");
+/** The theme to draw in. The root provides the device's, and paper provides the light one. */
+export const ColourScheme = createContext<"light" | "dark">("light");
 
-const useScheme = () => use(FixedScheme);
+const useScheme = () => use(ColourScheme);
 
 export const usePalette = () => palettes[useScheme()];
 

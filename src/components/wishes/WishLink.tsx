@@ -2,8 +2,8 @@ import { StyleSheet } from "react-native";
 
 import { space } from "@/constants/theme";
 import { hostOf } from "@/src/domain/links";
-import { openWishLink } from "@/src/store/linkActions";
-import { attempt } from "@/src/store/toastStore";
+import { openWishLink } from "@/src/store/actions/linkActions";
+import { attempt } from "@/src/store/ui/toastStore";
 
 import { Glyph } from "../ui/Glyph";
 import { InkText } from "../ui/InkText";

@@ -8,10 +8,10 @@ import { dayOfDecember } from "@/src/domain/christmasDates";
 import type { AdventContent, Postbox } from "@/src/domain/records";
 import { doorState } from "@/src/domain/seasons";
 import { usePostboxPart } from "@/src/hooks/usePostbox";
-import { showDialog } from "@/src/store/dialogStore";
-import { openDoor } from "@/src/store/doorActions";
-import { attempt, hideToast, showToast } from "@/src/store/toastStore";
+import { openDoor } from "@/src/store/actions/doorActions";
 import { useToday } from "@/src/store/todayStore";
+import { showDialog } from "@/src/store/ui/dialogStore";
+import { attempt, hideToast, showToast } from "@/src/store/ui/toastStore";
 
 import adventContent from "./adventContent.json";
 import { AdventDoor } from "./components/AdventDoor";

@@ -15,8 +15,8 @@ import { isBlank } from "@/src/domain/text";
 import { isUnnamedPhoto } from "@/src/domain/wishTitles";
 import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
 import { usePostbox } from "@/src/hooks/usePostbox";
+import { renameWishes } from "@/src/store/actions/wishActions";
 import { openedContents } from "@/src/store/familyStore";
-import { renameWishes } from "@/src/store/wishActions";
 
 const problemWith = (wish: Wish, title = "") =>
   isBlank(title) ? undefined : wishProblems({ ...wish, title, link: wish.link ?? "" }).title;

@@ -10,8 +10,8 @@ import { useIsSealOnDisk } from "@/src/hooks/useLetters";
 import { usePostbox, usePostboxPart } from "@/src/hooks/usePostbox";
 import { useIsSeasonOver } from "@/src/hooks/useSeason";
 import { useSingleAction } from "@/src/hooks/useSingleAction";
-import { sealLetter } from "@/src/store/letterActions";
-import { useIsAddingPhotos } from "@/src/store/photoBatchStore";
+import { sealLetter } from "@/src/store/actions/letterActions";
+import { useIsAddingPhotos } from "@/src/store/pictures/photoBatchStore";
 
 import { SealCeremony } from "./components/ceremony/SealCeremony";
 import { Keepsake, sheetOfDraft } from "./components/keepsake/Keepsake";

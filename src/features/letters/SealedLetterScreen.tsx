@@ -7,7 +7,7 @@ import { momentLabel } from "@/src/domain/dateLabels";
 import { usePostbox } from "@/src/hooks/usePostbox";
 import { useSealedLetter } from "@/src/hooks/useSealedLetter";
 import { useSingleAction } from "@/src/hooks/useSingleAction";
-import { sendCopy } from "@/src/store/sealedLetterActions";
+import { sendCopy } from "@/src/store/actions/sealedLetterActions";
 
 import { EmailLog } from "./components/EmailLog";
 import { Keepsake } from "./components/keepsake/Keepsake";

@@ -8,8 +8,8 @@ import { Notice } from "@/src/components/ui/Notice";
 import { inSentence, isSameNickname } from "@/src/domain/text";
 import { usePostbox } from "@/src/hooks/usePostbox";
 import { useSingleAction } from "@/src/hooks/useSingleAction";
-import { deletePostbox } from "@/src/store/postboxDeletion";
-import { showToast } from "@/src/store/toastStore";
+import { deletePostbox } from "@/src/store/actions/postboxDeletion";
+import { showToast } from "@/src/store/ui/toastStore";
 
 const WHEN_LEFT = {
   nothing: "Postbox deleted",

@@ -10,13 +10,13 @@ import { fullFamilyProblem, refuseIf } from "@/src/domain/inputRules";
 import { seasonAfter } from "@/src/domain/seasons";
 import { useAreRemindersBlocked } from "@/src/hooks/useAreRemindersBlocked";
 import { useSingleAction } from "@/src/hooks/useSingleAction";
-import { confirmLoss } from "@/src/store/dialogStore";
-import { deleteAllData } from "@/src/store/familyDeletion";
+import { deleteAllData } from "@/src/store/actions/familyDeletion";
+import { askToStartChristmas } from "@/src/store/actions/seasonQuestion";
 import { useFamily } from "@/src/store/familyStore";
 import { lockParentMode } from "@/src/store/parentGate";
-import { askToStartChristmas } from "@/src/store/seasonQuestion";
-import { attempt } from "@/src/store/toastStore";
 import { useToday } from "@/src/store/todayStore";
+import { confirmLoss } from "@/src/store/ui/dialogStore";
+import { attempt } from "@/src/store/ui/toastStore";
 
 import { EarlyStartNotice } from "./components/EarlyStartNotice";
 import { PostboxCard } from "./components/PostboxCard";

@@ -11,9 +11,9 @@ import { ButtonRow, rowStyles } from "@/src/components/ui/ButtonRow";
 import { WishReading } from "@/src/components/wishes/WishReading";
 import { inSentence } from "@/src/domain/text";
 import { usePostbox, usePostboxPart } from "@/src/hooks/usePostbox";
+import { unlockList } from "@/src/store/actions/postboxActions";
 import { lettersOf, useFamily } from "@/src/store/familyStore";
-import { unlockList } from "@/src/store/postboxActions";
-import { attempt, showToast } from "@/src/store/toastStore";
+import { attempt, showToast } from "@/src/store/ui/toastStore";
 
 import { letterShelfRows } from "./components/LetterShelf";
 

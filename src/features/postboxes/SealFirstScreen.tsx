@@ -4,7 +4,7 @@ import { ActionButton } from "@/src/components/ui/ActionButton";
 import { Artwork } from "@/src/components/ui/Artwork";
 import { Spotlight } from "@/src/components/ui/Spotlight";
 import type { Postbox } from "@/src/domain/records";
-import { SEAL_FIRST_MESSAGE } from "@/src/store/doorActions";
+import { SEAL_FIRST_MESSAGE } from "@/src/store/actions/doorActions";
 
 type Props = { postbox: Postbox; title: string; onWrite: () => void };
 

@@ -10,9 +10,9 @@ import { OptionCard } from "@/src/components/ui/OptionCard";
 import { REMINDER_MODES } from "@/src/domain/records";
 import { useAreRemindersBlocked } from "@/src/hooks/useAreRemindersBlocked";
 import { deliveryCaveat } from "@/src/services/reminderService";
+import { chooseReminders } from "@/src/store/actions/reminderActions";
 import { useFamily } from "@/src/store/familyStore";
-import { chooseReminders } from "@/src/store/reminderActions";
-import { attempt } from "@/src/store/toastStore";
+import { attempt } from "@/src/store/ui/toastStore";
 
 export function RemindersScreen() {
   const chosen = useFamily((family) => family.settings.reminderMode);

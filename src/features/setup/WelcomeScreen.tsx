@@ -10,9 +10,9 @@ import { Glyph, type GlyphName } from "@/src/components/ui/Glyph";
 import { InkText } from "@/src/components/ui/InkText";
 import { Notice } from "@/src/components/ui/Notice";
 import { Panel } from "@/src/components/ui/Panel";
+import { completeSetup } from "@/src/store/actions/setupActions";
 import { PASSCODE_MESSAGE } from "@/src/store/parentGate";
-import { completeSetup } from "@/src/store/setupActions";
-import { attempt } from "@/src/store/toastStore";
+import { attempt } from "@/src/store/ui/toastStore";
 
 import { useHasPasscode } from "./hooks/useHasPasscode";
 

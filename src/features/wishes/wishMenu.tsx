@@ -1,10 +1,10 @@
 import { WishPicture } from "@/src/components/pictures/WishPicture";
 import type { Wish } from "@/src/domain/records";
 import { inSentence } from "@/src/domain/text";
-import { showDialog, type DialogChoice } from "@/src/store/dialogStore";
+import { deleteWish, moveWish } from "@/src/store/actions/wishActions";
 import { openedContents } from "@/src/store/familyStore";
-import { attempt } from "@/src/store/toastStore";
-import { deleteWish, moveWish } from "@/src/store/wishActions";
+import { showDialog, type DialogChoice } from "@/src/store/ui/dialogStore";
+import { attempt } from "@/src/store/ui/toastStore";
 
 const DELETE: DialogChoice = { label: "Delete", icon: "trash-can-outline", isDestructive: true };
 

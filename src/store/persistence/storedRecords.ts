@@ -5,11 +5,11 @@ import { Refusal } from "@/src/domain/refusal";
 import { newId } from "@/src/services/idService";
 import { readStored } from "@/src/services/storageService";
 
-import { showToast } from "../toastStore";
 import { decodeText, type Decoder } from "./decoding";
 import { JOURNAL_KEY, setAsideKey } from "./storageKeys";
 import { waitingWrites, type Change } from "./waitingChanges";
 import { deleteAhead, queueChange, queueFromJournal, type Deletion } from "./writeQueue";
+import { showToast } from "../ui/toastStore";
 
 /** Every key there will be once the waiting writes are done. */
 let stored = new Set<string>();
@@ -81,7 +81,7 @@ export function saveRecords(records: Record<string, unknown>, onWritten?: () => 
 /** Removes records, their waiting writes and their pictures, on a full disk too. */
 export function deleteRecords(deletion: Deletion) {
   const onCertain = () => {
-    for (const key of storedKeys().filter(deletion.isDoomed)) noteKey(key, false);
+    for (const key of storedKeys().filter(deletion.isToDelete)) noteKey(key, false);
     deletion.onCertain();
   };
   return deleteAhead({ ...deletion, onCertain }, storedKeys);

@@ -3,16 +3,16 @@ import { picturesInFolder, withThumbnails } from "@/src/domain/pictureNames";
 import { deletePictureFiles, listPictureFiles } from "@/src/services/pictureFileService";
 
 /** Tried again with the next deletion and on foreground. After a relaunch, the sweep finds them. */
-const stubborn = new Set<string>();
+const undeleted = new Set<string>();
 
-export const hasStubbornPictures = () => stubborn.size > 0;
+export const hasUndeletedPictures = () => undeleted.size > 0;
 
-export const forgetStubbornPictures = () => stubborn.clear();
+export const forgetUndeletedPictures = () => undeleted.clear();
 
 export const storedPictures = async () => picturesInFolder(await listPictureFiles());
 
 export async function discardPictures(unwanted: string[]) {
-  const pictures = [...stubborn, ...unwanted];
+  const pictures = [...undeleted, ...unwanted];
   if (pictures.length === 0) return;
   const left = new Set(
     await deletePictureFiles(withThumbnails(pictures)).then(
@@ -21,7 +21,7 @@ export async function discardPictures(unwanted: string[]) {
     ),
   );
   for (const picture of pictures) {
-    if (left.has(picture)) stubborn.add(picture);
-    else stubborn.delete(picture);
+    if (left.has(picture)) undeleted.add(picture);
+    else undeleted.delete(picture);
   }
 }

@@ -66,7 +66,7 @@ export function queueChange(change: Change) {
   const { waiting, isFirstInJournal } = queue();
   const key = soleKeyOf(change);
   const last = isFirstInJournal && waiting.length === 1 ? undefined : waiting.at(-1);
-  // Autosaves on a full disk would otherwise pile up.
+  // Autosaves on a full disk would otherwise build up.
   const supersedesLast = key !== undefined && key === soleKeyOf(last);
   setWaiting([...(supersedesLast ? waiting.slice(0, -1) : waiting), change]);
   return flushWrites();
@@ -79,15 +79,15 @@ export function queueFromJournal(change: Change) {
 }
 
 export type Deletion = {
-  isDoomed: (key: string) => boolean;
+  isToDelete: (key: string) => boolean;
   deletePictures: string[];
   /** Called as soon as no relaunch can undo it. */
   onCertain: () => void;
 };
 
 /** Whether finishing `change` at a later launch would still do anything for those who stay. */
-const outlives = (change: Change, { isDoomed }: Deletion) =>
-  change.writes.some(({ key }) => !isDoomed(key) && key !== POSTBOXES_KEY && key !== VERSION_KEY);
+const outlives = (change: Change, { isToDelete }: Deletion) =>
+  change.writes.some(({ key }) => !isToDelete(key) && key !== POSTBOXES_KEY && key !== VERSION_KEY);
 
 /** iOS can fail only at saving its index, when the values are already past bringing back. */
 async function haveLeftIndex(keys: string[]) {
@@ -95,22 +95,22 @@ async function haveLeftIndex(keys: string[]) {
   return keys.every((key) => !listed.includes(key));
 }
 
-const waitingAfter = ({ isDoomed }: Deletion) =>
+const waitingAfter = ({ isToDelete }: Deletion) =>
   queue()
     .waiting.map((change) => ({
       ...change,
-      writes: change.writes.filter(({ key }) => !isDoomed(key)),
+      writes: change.writes.filter(({ key }) => !isToDelete(key)),
     }))
     .filter(({ writes }) => writes.length > 0);
 
 /** One call removes every key, so it is whole without a journal. */
-async function deleteWithoutRoom(deletion: Deletion, doomed: string[], keepsJournal: boolean) {
+async function deleteWithoutRoom(deletion: Deletion, toDelete: string[], keepsJournal: boolean) {
   const staysInJournal =
     keepsJournal &&
-    queue().waiting[0]?.writes.some(({ key, text }) => text && deletion.isDoomed(key));
-  const keys = keepsJournal ? doomed : [JOURNAL_KEY, ...doomed];
+    queue().waiting[0]?.writes.some(({ key, text }) => text && deletion.isToDelete(key));
+  const keys = keepsJournal ? toDelete : [JOURNAL_KEY, ...toDelete];
   const haveGone = await succeeds(removeStored(keys));
-  if (!haveGone && !(await haveLeftIndex(doomed))) {
+  if (!haveGone && !(await haveLeftIndex(toDelete))) {
     throw new Refusal("It could not be deleted. Please try again.");
   }
   // Any later write saves the index, perhaps in the room that the pictures leave.
@@ -128,13 +128,13 @@ async function deleteWithoutRoom(deletion: Deletion, doomed: string[], keepsJour
 export const deleteAhead = (deletion: Deletion, storedKeys: () => string[]) =>
   oneAtATime(async () => {
     const known = new Set([...storedKeys(), ...waitingWrites().map(({ key }) => key)]);
-    const doomed = [...known].filter(deletion.isDoomed);
-    const writes = doomed.map((key) => ({ key, text: null }));
+    const toDelete = [...known].filter(deletion.isToDelete);
+    const writes = toDelete.map((key) => ({ key, text: null }));
     const removal: Change = { writes, deletePictures: deletion.deletePictures };
     const inJournal = queue().isFirstInJournal ? queue().waiting[0] : undefined;
     const keepsJournal = inJournal !== undefined && outlives(inJournal, deletion);
     if (keepsJournal || !(await succeeds(writeJournal(removal)))) {
-      return deleteWithoutRoom(deletion, doomed, keepsJournal);
+      return deleteWithoutRoom(deletion, toDelete, keepsJournal);
     }
     setWaiting([removal, ...waitingAfter(deletion)], true);
     deletion.onCertain();

@@ -76,7 +76,7 @@ test.each(["\ufffc", "\ufffc\ufffc", "\ufeff", "\ufff9\ufffb"])(
 );
 
 describe("a field's bounds", () => {
-  const PILES = [
+  const EXCESSES = [
     ["accents", `e${"\u0301".repeat(40_000)}`],
     ["marks that normalising must sort", `e${"\u0301\u0323".repeat(20_000)}`],
     ["Thai tone marks", `ก${"\u0e49".repeat(40_000)}`],
@@ -85,9 +85,9 @@ describe("a field's bounds", () => {
     ["marks beyond U+FFFF", `e${"\u{1d167}".repeat(20_000)}`],
   ];
 
-  test.each(PILES)("a pile of %s is refused, and cut down in a stored draft", (_, pile) => {
-    const draft = `Dear Santa ${pile} bye`;
-    expect(entryProblem(draft, FIELD_ROOM.page)).toContain("piled on one letter");
+  test.each(EXCESSES)("an excess of %s is refused, and cut down in a stored draft", (_, excess) => {
+    const draft = `Dear Santa ${excess} bye`;
+    expect(entryProblem(draft, FIELD_ROOM.page)).toContain("accents on one letter");
     const tidied = tidyParagraphs(draft);
     expect(tidied).toMatch(/^Dear Santa \S{1,2} bye$/u);
     expect(entryProblem(tidied, FIELD_ROOM.page)).toBeUndefined();

@@ -4,8 +4,8 @@ import { ScrollView } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import SwipeRow from "react-native-swipe-list-view/components/SwipeRow";
 
+import { addWish } from "@/src/store/actions/wishActions";
 import { useFamily } from "@/src/store/familyStore";
-import { addWish } from "@/src/store/wishActions";
 
 import { press, startWith, wait } from "./phoneScreens";
 

@@ -1,8 +1,8 @@
 /** The letter and the seal while something else is unfinished. */
 import { screen } from "@testing-library/react-native";
 
-import { sealLetter } from "@/src/store/letterActions";
-import * as pictures from "@/src/store/pictureActions";
+import { sealLetter } from "@/src/store/actions/letterActions";
+import * as pictures from "@/src/store/pictures/pictureActions";
 
 import { webpOfSize } from "../fakes/imageManipulator";
 import { failAfter, phone } from "../fakes/phone";

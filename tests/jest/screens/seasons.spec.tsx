@@ -1,7 +1,7 @@
 /** A family that was set up in 2027, as it comes back in later years. */
 import { act, screen } from "@testing-library/react-native";
 
-import { isParentModeStillOpen } from "@/src/store/parentGate";
+import { isParentModeOpen } from "@/src/store/parentGate";
 
 import { storedFamily } from "../../support/storedFamily";
 import { failAfter, phone } from "../fakes/phone";
@@ -64,11 +64,7 @@ test("the picker offers the coming Christmas, through the prompt, and opens no P
   expect(button("Pip, Sealed")).toBeOnTheScreen();
   await pressAll("Start Christmas 2028", "Start 2028");
   expect(button("Pip, Writing")).toBeOnTheScreen();
-  expect([button(/^Start Christmas/), phone.prompts, isParentModeStillOpen()]).toEqual([
-    null,
-    2,
-    false,
-  ]);
+  expect([button(/^Start Christmas/), phone.prompts, isParentModeOpen()]).toEqual([null, 2, false]);
   expect(toasts).toEqual(["Christmas 2028 has started"]);
 });
 

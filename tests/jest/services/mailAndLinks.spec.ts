@@ -1,5 +1,5 @@
-import { openWishLink } from "@/src/store/linkActions";
-import { sendCopy } from "@/src/store/sealedLetterActions";
+import { openWishLink } from "@/src/store/actions/linkActions";
+import { sendCopy } from "@/src/store/actions/sealedLetterActions";
 
 import { isAndroid, phone } from "../fakes/phone";
 import { family, settle, setUpFamily, storedRecords, toasts, writeAndSeal } from "../family";

@@ -1,8 +1,8 @@
 import { imageSize } from "image-size";
 import { Platform } from "react-native";
 
-import { abandonImport } from "@/src/store/pictureActions";
-import { releasePictures, sweepPictures } from "@/src/store/pictureCleanup";
+import { abandonImport } from "@/src/store/pictures/pictureActions";
+import { releasePictures, sweepPictures } from "@/src/store/pictures/pictureCleanup";
 
 import { cameraPhoto, heicLookalike, pngClaiming } from "../../support/drawnPictures";
 import * as fileSystem from "../fakes/fileSystem";

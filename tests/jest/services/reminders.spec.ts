@@ -1,6 +1,6 @@
-import { startHousekeeping } from "@/src/store/housekeeping";
-import { saveDraft } from "@/src/store/letterActions";
-import { chooseReminders, useReminders } from "@/src/store/reminderActions";
+import { saveDraft } from "@/src/store/actions/letterActions";
+import { chooseReminders, useReminders } from "@/src/store/actions/reminderActions";
+import { startHousekeeping } from "@/src/store/lifecycle/housekeeping";
 
 import { failAfter, phone, setAppState } from "../fakes/phone";
 import { settle, setUpFamily, storedRecords, startChristmas } from "../family";

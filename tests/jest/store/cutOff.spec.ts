@@ -1,10 +1,10 @@
-import { deleteAllData } from "@/src/store/familyDeletion";
-import { sealLetter } from "@/src/store/letterActions";
+import { deleteAllData } from "@/src/store/actions/familyDeletion";
+import { sealLetter } from "@/src/store/actions/letterActions";
+import { unlockList } from "@/src/store/actions/postboxActions";
+import { deletePostbox } from "@/src/store/actions/postboxDeletion";
+import { planNextChristmas, startNextChristmas } from "@/src/store/actions/seasonActions";
 import { useWaitingChanges } from "@/src/store/persistence/waitingChanges";
 import { flushWrites } from "@/src/store/persistence/writeQueue";
-import { unlockList } from "@/src/store/postboxActions";
-import { deletePostbox } from "@/src/store/postboxDeletion";
-import { planNextChristmas, startNextChristmas } from "@/src/store/seasonActions";
 
 import { failAfter, phone } from "../fakes/phone";
 import {

@@ -1,15 +1,15 @@
-import { deleteAllData } from "@/src/store/familyDeletion";
-import { openFamily } from "@/src/store/launch";
-import { saveDraft, sealLetter } from "@/src/store/letterActions";
+import { deleteAllData } from "@/src/store/actions/familyDeletion";
+import { saveDraft, sealLetter } from "@/src/store/actions/letterActions";
+import { createPostbox, unlockList } from "@/src/store/actions/postboxActions";
+import { deletePostbox } from "@/src/store/actions/postboxDeletion";
+import { planNextChristmas } from "@/src/store/actions/seasonActions";
+import { addWish, deleteWish } from "@/src/store/actions/wishActions";
+import { openFamily } from "@/src/store/lifecycle/launch";
+import { openPostbox } from "@/src/store/lifecycle/postboxContents";
 import * as decoding from "@/src/store/persistence/decoding";
 import { useWaitingChanges } from "@/src/store/persistence/waitingChanges";
 import { flushWrites } from "@/src/store/persistence/writeQueue";
-import { sweepPictures } from "@/src/store/pictureCleanup";
-import { createPostbox, unlockList } from "@/src/store/postboxActions";
-import { openPostbox } from "@/src/store/postboxContents";
-import { deletePostbox } from "@/src/store/postboxDeletion";
-import { planNextChristmas } from "@/src/store/seasonActions";
-import { addWish, deleteWish } from "@/src/store/wishActions";
+import { sweepPictures } from "@/src/store/pictures/pictureCleanup";
 
 import { failAfter, phone } from "../fakes/phone";
 import {

@@ -1,13 +1,13 @@
 /** Deleting when the disk is full or broken, or a file will not go. */
-import { deleteAllData } from "@/src/store/familyDeletion";
+import { deleteAllData } from "@/src/store/actions/familyDeletion";
+import { saveDraft, sealLetter } from "@/src/store/actions/letterActions";
+import { deletePostbox } from "@/src/store/actions/postboxDeletion";
+import { planNextChristmas, startNextChristmas } from "@/src/store/actions/seasonActions";
+import { completeSetup } from "@/src/store/actions/setupActions";
 import { isSealOnDisk } from "@/src/store/familyStore";
-import { startHousekeeping } from "@/src/store/housekeeping";
-import { saveDraft, sealLetter } from "@/src/store/letterActions";
+import { startHousekeeping } from "@/src/store/lifecycle/housekeeping";
 import { unlockParentMode } from "@/src/store/parentGate";
 import { flushWrites } from "@/src/store/persistence/writeQueue";
-import { deletePostbox } from "@/src/store/postboxDeletion";
-import { planNextChristmas, startNextChristmas } from "@/src/store/seasonActions";
-import { completeSetup } from "@/src/store/setupActions";
 
 import { failAfter, isAndroid, phone, setAppState } from "../fakes/phone";
 import {

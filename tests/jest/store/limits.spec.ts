@@ -1,7 +1,7 @@
-import { saveDraft } from "@/src/store/letterActions";
+import { saveDraft } from "@/src/store/actions/letterActions";
+import { createPostbox } from "@/src/store/actions/postboxActions";
+import { addWish, toggleFavourite } from "@/src/store/actions/wishActions";
 import { useWaitingChanges } from "@/src/store/persistence/waitingChanges";
-import { createPostbox } from "@/src/store/postboxActions";
-import { addWish, toggleFavourite } from "@/src/store/wishActions";
 
 import { manyWishes, storedFamily } from "../../support/storedFamily";
 import { introspectedConfig } from "../config/introspect";

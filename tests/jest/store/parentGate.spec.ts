@@ -1,23 +1,23 @@
 import { onLeavingApp } from "@/src/services/appStateService";
-import { deleteAllData } from "@/src/store/familyDeletion";
-import { sealLetter } from "@/src/store/letterActions";
-import { openWishLink } from "@/src/store/linkActions";
-import {
-  isParentModeStillOpen,
-  lockParentMode,
-  unlockParentMode,
-  useParentGate,
-} from "@/src/store/parentGate";
-import { createPostbox, editPostbox, unlockList } from "@/src/store/postboxActions";
-import { deletePostbox } from "@/src/store/postboxDeletion";
-import { chooseReminders } from "@/src/store/reminderActions";
-import { openSealedLetter, sendCopy } from "@/src/store/sealedLetterActions";
+import { deleteAllData } from "@/src/store/actions/familyDeletion";
+import { sealLetter } from "@/src/store/actions/letterActions";
+import { openWishLink } from "@/src/store/actions/linkActions";
+import { createPostbox, editPostbox, unlockList } from "@/src/store/actions/postboxActions";
+import { deletePostbox } from "@/src/store/actions/postboxDeletion";
+import { chooseReminders } from "@/src/store/actions/reminderActions";
+import { openSealedLetter, sendCopy } from "@/src/store/actions/sealedLetterActions";
 import {
   planNextChristmas,
   returnToComingChristmas,
   startNextChristmas,
-} from "@/src/store/seasonActions";
-import { addWish } from "@/src/store/wishActions";
+} from "@/src/store/actions/seasonActions";
+import { addWish } from "@/src/store/actions/wishActions";
+import {
+  isParentModeOpen,
+  lockParentMode,
+  unlockParentMode,
+  useParentGate,
+} from "@/src/store/parentGate";
 
 import { isAndroid, phone, setAppState } from "../fakes/phone";
 import {
@@ -80,16 +80,16 @@ describe.each(Object.entries(ENDINGS))("after %s", (_ending, end) => {
 
 test("Parent Mode lasts until just before 5 minutes, however it is used", () => {
   jest.advanceTimersByTime(5 * 60_000 - 1);
-  expect(isParentModeStillOpen()).toBe(true);
+  expect(isParentModeOpen()).toBe(true);
   jest.advanceTimersByTime(1);
   expect(useParentGate.getState().session).toBeNull();
 });
 
 test("a clock set back to within the 5 minutes ends it too", () => {
   jest.advanceTimersByTime(4 * 60_000);
-  expect(isParentModeStillOpen()).toBe(true);
+  expect(isParentModeOpen()).toBe(true);
   jest.setSystemTime(Date.now() - 3 * 60_000);
-  expect(isParentModeStillOpen()).toBe(false);
+  expect(isParentModeOpen()).toBe(false);
 });
 
 test.each(["Delete Postbox", "Start Next Christmas", "Delete All Data"])(
@@ -100,7 +100,7 @@ test.each(["Delete Postbox", "Start Next Christmas", "Delete All Data"])(
     expect(await PARENT_ACTIONS[action]()).toBe(false);
     await settle();
     expect(effects()).toEqual(before);
-    expect(isParentModeStillOpen()).toBe(true);
+    expect(isParentModeOpen()).toBe(true);
   },
 );
 
@@ -113,28 +113,28 @@ test("the app's own picker and permission dialogs do not lock it, but leaving af
   ]) {
     await open();
     await settle();
-    expect(isParentModeStillOpen()).toBe(true);
+    expect(isParentModeOpen()).toBe(true);
   }
   setAppState("background");
-  expect(isParentModeStillOpen()).toBe(false);
+  expect(isParentModeOpen()).toBe(false);
 });
 
 test("a picker that never answers does not keep it open for a later trip away", async () => {
   void importPhoto(new Promise(() => undefined));
   await settle();
   setAppState("active", "background");
-  expect(isParentModeStillOpen()).toBe(false);
+  expect(isParentModeOpen()).toBe(false);
 });
 
 test("mail and the browser lock it on Android only, and the mail result is still logged", async () => {
   await PARENT_ACTIONS["Send Copy"]();
   await settle();
-  expect(isParentModeStillOpen()).toBe(!isAndroid);
+  expect(isParentModeOpen()).toBe(!isAndroid);
   expect(storedRecords("letter:")[1].emailLog).toHaveLength(1);
   await unlockParentMode();
   void PARENT_ACTIONS["opening a link"]();
   await settle();
-  expect(isParentModeStillOpen()).toBe(!isAndroid);
+  expect(isParentModeOpen()).toBe(!isAndroid);
 });
 
 test.each([
@@ -156,7 +156,7 @@ test("a lockout is explained, and opens nothing", async () => {
   lockParentMode();
   phone.unlockAnswers = ["lockout"];
   await expect(unlockParentMode()).rejects.toThrow("did not unlock");
-  expect(isParentModeStillOpen()).toBe(false);
+  expect(isParentModeOpen()).toBe(false);
 });
 
 test("asking twice for the next Christmas moves one year", async () => {

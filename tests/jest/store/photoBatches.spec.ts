@@ -1,7 +1,7 @@
-import { deleteAllData } from "@/src/store/familyDeletion";
-import { addPhotoWishes } from "@/src/store/photoBatchActions";
-import { closeBatch, usePhotoBatches } from "@/src/store/photoBatchStore";
-import { addWish, renameWishes } from "@/src/store/wishActions";
+import { deleteAllData } from "@/src/store/actions/familyDeletion";
+import { addWish, renameWishes } from "@/src/store/actions/wishActions";
+import { addPhotoWishes } from "@/src/store/pictures/photoBatchActions";
+import { closeBatch, usePhotoBatches } from "@/src/store/pictures/photoBatchStore";
 
 import { writeToCache } from "../fakes/fileSystem";
 import { webpOfSize } from "../fakes/imageManipulator";

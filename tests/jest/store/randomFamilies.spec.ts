@@ -2,17 +2,27 @@
 import * as fc from "fast-check";
 
 import { Refusal } from "@/src/domain/refusal";
-import { openDoor } from "@/src/store/doorActions";
-import { deleteAllData } from "@/src/store/familyDeletion";
-import { saveDraft, sealLetter } from "@/src/store/letterActions";
+import { openDoor } from "@/src/store/actions/doorActions";
+import { deleteAllData } from "@/src/store/actions/familyDeletion";
+import { saveDraft, sealLetter } from "@/src/store/actions/letterActions";
+import { createPostbox, editPostbox, unlockList } from "@/src/store/actions/postboxActions";
+import { deletePostbox } from "@/src/store/actions/postboxDeletion";
+import { chooseReminders } from "@/src/store/actions/reminderActions";
+import { sendCopy } from "@/src/store/actions/sealedLetterActions";
+import { completeSetup } from "@/src/store/actions/setupActions";
+import {
+  addWish,
+  deleteWish,
+  editWish,
+  moveWish,
+  toggleFavourite,
+} from "@/src/store/actions/wishActions";
 import { flushWrites } from "@/src/store/persistence/writeQueue";
-import { deleteReleasedPictures, releasePictures, sweepPictures } from "@/src/store/pictureCleanup";
-import { createPostbox, editPostbox, unlockList } from "@/src/store/postboxActions";
-import { deletePostbox } from "@/src/store/postboxDeletion";
-import { chooseReminders } from "@/src/store/reminderActions";
-import { sendCopy } from "@/src/store/sealedLetterActions";
-import { completeSetup } from "@/src/store/setupActions";
-import { addWish, deleteWish, editWish, moveWish, toggleFavourite } from "@/src/store/wishActions";
+import {
+  deleteReleasedPictures,
+  releasePictures,
+  sweepPictures,
+} from "@/src/store/pictures/pictureCleanup";
 
 import { failAfter, hasFaultStruck, phone, resetPhone } from "../fakes/phone";
 import {

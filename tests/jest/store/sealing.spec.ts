@@ -1,7 +1,13 @@
-import { saveDraft, sealLetter } from "@/src/store/letterActions";
-import { isParentModeStillOpen } from "@/src/store/parentGate";
-import { editPostbox, unlockList } from "@/src/store/postboxActions";
-import { addWish, deleteWish, editWish, moveWish, toggleFavourite } from "@/src/store/wishActions";
+import { saveDraft, sealLetter } from "@/src/store/actions/letterActions";
+import { editPostbox, unlockList } from "@/src/store/actions/postboxActions";
+import {
+  addWish,
+  deleteWish,
+  editWish,
+  moveWish,
+  toggleFavourite,
+} from "@/src/store/actions/wishActions";
+import { isParentModeOpen } from "@/src/store/parentGate";
 
 import { phone } from "../fakes/phone";
 import {
@@ -32,7 +38,7 @@ test("a seal prompts even in Parent Mode, keeps one frozen copy, and ends Parent
   expect(await Promise.all([sealLetter(pip), sealLetter(pip)])).toEqual([true, false]);
   await settle();
   expect(phone.prompts).toBe(prompts + 1);
-  expect(isParentModeStillOpen()).toBe(false);
+  expect(isParentModeOpen()).toBe(false);
   expect(storedRecords("letter:")).toEqual([
     {
       id: expect.any(String),

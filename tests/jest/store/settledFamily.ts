@@ -1,7 +1,7 @@
-import { openDoor } from "@/src/store/doorActions";
-import { saveDraft } from "@/src/store/letterActions";
-import { editPostbox, unlockList } from "@/src/store/postboxActions";
-import { chooseReminders } from "@/src/store/reminderActions";
+import { openDoor } from "@/src/store/actions/doorActions";
+import { saveDraft } from "@/src/store/actions/letterActions";
+import { editPostbox, unlockList } from "@/src/store/actions/postboxActions";
+import { chooseReminders } from "@/src/store/actions/reminderActions";
 
 import {
   addPictureWish,

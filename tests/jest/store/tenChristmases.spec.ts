@@ -2,21 +2,21 @@
 import * as fc from "fast-check";
 
 import { Refusal } from "@/src/domain/refusal";
-import { dismissDialog, useDialog } from "@/src/store/dialogStore";
-import { openDoor } from "@/src/store/doorActions";
-import { keptLetterOf } from "@/src/store/familyStore";
-import { saveDraft, sealLetter } from "@/src/store/letterActions";
-import { unlockParentMode } from "@/src/store/parentGate";
-import { unlockList } from "@/src/store/postboxActions";
-import { openPostbox } from "@/src/store/postboxContents";
-import { chooseReminders } from "@/src/store/reminderActions";
+import { openDoor } from "@/src/store/actions/doorActions";
+import { saveDraft, sealLetter } from "@/src/store/actions/letterActions";
+import { unlockList } from "@/src/store/actions/postboxActions";
+import { chooseReminders } from "@/src/store/actions/reminderActions";
 import {
   planNextChristmas,
   returnToComingChristmas,
   startNextChristmas,
-} from "@/src/store/seasonActions";
-import { askToStartChristmas } from "@/src/store/seasonQuestion";
-import { addWish } from "@/src/store/wishActions";
+} from "@/src/store/actions/seasonActions";
+import { askToStartChristmas } from "@/src/store/actions/seasonQuestion";
+import { addWish } from "@/src/store/actions/wishActions";
+import { keptLetterOf } from "@/src/store/familyStore";
+import { openPostbox } from "@/src/store/lifecycle/postboxContents";
+import { unlockParentMode } from "@/src/store/parentGate";
+import { dismissDialog, useDialog } from "@/src/store/ui/dialogStore";
 
 import { phone, resetPhone } from "../fakes/phone";
 import {

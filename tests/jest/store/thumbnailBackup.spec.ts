@@ -1,7 +1,7 @@
 import { pictureAddress } from "@/src/services/pictureFileService";
-import { deleteAllData } from "@/src/store/familyDeletion";
-import { backUpThumbnails } from "@/src/store/thumbnailBackup";
-import { deleteWish } from "@/src/store/wishActions";
+import { deleteAllData } from "@/src/store/actions/familyDeletion";
+import { deleteWish } from "@/src/store/actions/wishActions";
+import { backUpThumbnails } from "@/src/store/pictures/thumbnailBackup";
 
 import { manyWishes, storedFamily } from "../../support/storedFamily";
 import { failAfter, isAndroid, phone } from "../fakes/phone";

@@ -14,7 +14,7 @@ import { withComposedLetter } from "@/src/domain/letterComposer";
 import { GREETING, withStarter, type Starter } from "@/src/domain/letterText";
 import type { Postbox } from "@/src/domain/records";
 import { openedContents } from "@/src/store/familyStore";
-import { showToast } from "@/src/store/toastStore";
+import { showToast } from "@/src/store/ui/toastStore";
 
 import { useDraft } from "../hooks/useDraft";
 

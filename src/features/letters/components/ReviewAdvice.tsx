@@ -5,8 +5,8 @@ import { Notice } from "@/src/components/ui/Notice";
 import { withComposedLetter } from "@/src/domain/letterComposer";
 import type { Wish } from "@/src/domain/records";
 import { isUnnamedPhoto } from "@/src/domain/wishTitles";
-import { saveDraft } from "@/src/store/letterActions";
-import { attempt } from "@/src/store/toastStore";
+import { saveDraft } from "@/src/store/actions/letterActions";
+import { attempt } from "@/src/store/ui/toastStore";
 
 type Props = {
   postboxId: string;

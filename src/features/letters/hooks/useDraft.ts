@@ -2,8 +2,8 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useRef, useState } from "react";
 
 import { onLosingFocus } from "@/src/services/appStateService";
-import { saveDraft } from "@/src/store/letterActions";
-import { attempt } from "@/src/store/toastStore";
+import { saveDraft } from "@/src/store/actions/letterActions";
+import { attempt } from "@/src/store/ui/toastStore";
 
 const AUTOSAVE_MS = 2_000;
 

@@ -4,9 +4,9 @@ import { seasonAt } from "@/src/domain/christmasDates";
 import { isSeasonAhead } from "@/src/domain/seasons";
 import { useSeason } from "@/src/hooks/useSeason";
 import { useSingleAction } from "@/src/hooks/useSingleAction";
-import { returnToComingChristmas } from "@/src/store/seasonActions";
-import { showToast } from "@/src/store/toastStore";
+import { returnToComingChristmas } from "@/src/store/actions/seasonActions";
 import { useToday } from "@/src/store/todayStore";
+import { showToast } from "@/src/store/ui/toastStore";
 
 /** The way back, while the season is later than the coming Christmas. */
 export function EarlyStartNotice() {

@@ -6,7 +6,7 @@ import { WishPicture } from "@/src/components/pictures/WishPicture";
 import { Artwork } from "@/src/components/ui/Artwork";
 import { InkText } from "@/src/components/ui/InkText";
 import { Tappable } from "@/src/components/ui/Tappable";
-import { FixedScheme } from "@/src/components/ui/themed";
+import { ColourScheme } from "@/src/components/ui/themed";
 import { wishCountLabel } from "@/src/components/wishes/WishWords";
 import { firstWords } from "@/src/domain/letterText";
 import { useSealedLetter } from "@/src/hooks/useSealedLetter";
@@ -21,7 +21,7 @@ export function ShelvedLetter({ letterKey, moment, onPress }: Props) {
   const count = letter ? wishCountLabel(letter.wishSnapshot.length) : "";
   const pictured = letter?.wishSnapshot.filter(({ picturePath }) => picturePath !== null) ?? [];
   return (
-    <FixedScheme value="light">
+    <ColourScheme value="light">
       <Tappable
         aria-label={["Sealed letter", moment, count, words].filter(Boolean).join(", ")}
         onPress={onPress}
@@ -43,7 +43,7 @@ export function ShelvedLetter({ letterKey, moment, onPress }: Props) {
           <InkText ink="muted">{count}</InkText>
         </View>
       </Tappable>
-    </FixedScheme>
+    </ColourScheme>
   );
 }
 

@@ -5,10 +5,10 @@ import { nicknameProblem } from "@/src/domain/inputRules";
 import type { Postbox, PostboxFields } from "@/src/domain/records";
 import { useOnOpening } from "@/src/hooks/useOnOpening";
 import { usePictureForm, type PhotoTaker } from "@/src/hooks/usePictureForm";
+import { createPostbox, editPostbox, nicknamesBesides } from "@/src/store/actions/postboxActions";
 import { useFamily } from "@/src/store/familyStore";
-import { rememberPostboxForm } from "@/src/store/interruptedForms";
-import { keepPhoto } from "@/src/store/pictureActions";
-import { createPostbox, editPostbox, nicknamesBesides } from "@/src/store/postboxActions";
+import { rememberPostboxForm } from "@/src/store/pictures/interruptedForms";
+import { keepPhoto } from "@/src/store/pictures/pictureActions";
 
 /** Each child starts with an avatar of their own. */
 function unusedAvatar() {

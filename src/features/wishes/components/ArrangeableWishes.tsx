@@ -5,8 +5,8 @@ import type { FlatList } from "react-native-gesture-handler";
 
 import { space } from "@/constants/theme";
 import { columnStyles } from "@/src/components/ui/ScrollArea";
-import { attempt } from "@/src/store/toastStore";
-import { moveWish } from "@/src/store/wishActions";
+import { moveWish } from "@/src/store/actions/wishActions";
+import { attempt } from "@/src/store/ui/toastStore";
 
 import { SwipeableWish } from "./SwipeableWish";
 import { useEdgeScroll } from "../hooks/useEdgeScroll";

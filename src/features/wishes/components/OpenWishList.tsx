@@ -10,9 +10,9 @@ import { RoundButton } from "@/src/components/ui/RoundButton";
 import { Spotlight } from "@/src/components/ui/Spotlight";
 import type { Postbox } from "@/src/domain/records";
 import { useWishIds } from "@/src/hooks/usePostbox";
-import { useIsAddingPhotos } from "@/src/store/photoBatchStore";
-import { attempt } from "@/src/store/toastStore";
-import { requireRoomForWish } from "@/src/store/wishActions";
+import { requireRoomForWish } from "@/src/store/actions/wishActions";
+import { useIsAddingPhotos } from "@/src/store/pictures/photoBatchStore";
+import { attempt } from "@/src/store/ui/toastStore";
 
 import { PICTURE_SOURCES, type PictureSource } from "../pictureSources";
 import { ArrangeableWishes } from "./ArrangeableWishes";

@@ -7,9 +7,9 @@ import { radius, space } from "@/constants/theme";
 import { Glyph } from "@/src/components/ui/Glyph";
 import { themed } from "@/src/components/ui/themed";
 import { useWish } from "@/src/hooks/usePostbox";
+import { toggleFavourite } from "@/src/store/actions/wishActions";
 import { openedContents } from "@/src/store/familyStore";
-import { attempt } from "@/src/store/toastStore";
-import { toggleFavourite } from "@/src/store/wishActions";
+import { attempt } from "@/src/store/ui/toastStore";
 
 import { confirmDeleteWish, showWishMenu } from "../wishMenu";
 import { WishCard } from "./WishCard";

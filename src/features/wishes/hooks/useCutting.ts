@@ -2,10 +2,10 @@ import { useState } from "react";
 
 import { trimOf, type Framing } from "@/src/domain/pictureFraming";
 import { isSameTrim, UNTRIMMED, type Frame } from "@/src/domain/pictureTrim";
-import { copyStoredPicture, keepCut } from "@/src/store/pictureActions";
-import { releasePictures } from "@/src/store/pictureCleanup";
-import { attempt, showToast } from "@/src/store/toastStore";
-import { requireRoomForWish } from "@/src/store/wishActions";
+import { requireRoomForWish } from "@/src/store/actions/wishActions";
+import { copyStoredPicture, keepCut } from "@/src/store/pictures/pictureActions";
+import { releasePictures } from "@/src/store/pictures/pictureCleanup";
+import { attempt, showToast } from "@/src/store/ui/toastStore";
 
 import type { Page } from "./useOriginal";
 import type { WishForm } from "./useWishForm";

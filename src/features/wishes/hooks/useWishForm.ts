@@ -10,10 +10,10 @@ import { automaticTitle, typedTitleOf } from "@/src/domain/wishTitles";
 import { useOnOpening } from "@/src/hooks/useOnOpening";
 import { usePictureForm, type PhotoTaker } from "@/src/hooks/usePictureForm";
 import type { PhotoSource } from "@/src/services/pickerService";
+import { addWish, editWish } from "@/src/store/actions/wishActions";
 import { openedContents, useFamily } from "@/src/store/familyStore";
-import { rememberWishForm } from "@/src/store/interruptedForms";
-import { keepPhoto } from "@/src/store/pictureActions";
-import { addWish, editWish } from "@/src/store/wishActions";
+import { rememberWishForm } from "@/src/store/pictures/interruptedForms";
+import { keepPhoto } from "@/src/store/pictures/pictureActions";
 
 import type { PictureSource } from "../pictureSources";
 import { useManyPhotos } from "./useManyPhotos";

@@ -4,7 +4,7 @@ import { Easing, useReducedMotion, useSharedValue, withTiming } from "react-nati
 
 import { space } from "@/constants/theme";
 import { InkText } from "@/src/components/ui/InkText";
-import { FixedScheme } from "@/src/components/ui/themed";
+import { ColourScheme } from "@/src/components/ui/themed";
 import type { Postbox } from "@/src/domain/records";
 import { feelStamp } from "@/src/services/hapticService";
 
@@ -55,7 +55,7 @@ export function SealCeremony({ letter, postbox, onDone }: Props) {
 
   return (
     <View style={styles.stage}>
-      <FixedScheme value="light">
+      <ColourScheme value="light">
         <FoldingEnvelope letter={letter} postbox={postbox} width={width} time={time}>
           {step !== "folding" && (
             <Wax
@@ -66,7 +66,7 @@ export function SealCeremony({ letter, postbox, onDone }: Props) {
             />
           )}
         </FoldingEnvelope>
-      </FixedScheme>
+      </ColourScheme>
       <InkText look="hero" centred aria-live="polite" maxFontSizeMultiplier={1.2}>
         {CAPTIONS[step]}
       </InkText>

@@ -7,7 +7,7 @@ import { LongPage } from "@/src/components/ui/LongPage";
 import { usePictureViewer, type Reader } from "@/src/components/wishes/wishSource";
 import { finishedLetter } from "@/src/domain/letterText";
 import type { Postbox, SealedLetter, Wish } from "@/src/domain/records";
-import { withoutPiles } from "@/src/domain/text";
+import { withoutExcessAccents } from "@/src/domain/text";
 
 import { Letterhead } from "./Letterhead";
 import { PaperStrip } from "./PaperStrip";
@@ -54,7 +54,7 @@ export function Keepsake({ letter, postbox, above, ...reader }: Props) {
       <Letterhead nickname={nickname} season={season} postbox={postbox} />
       {/* The system's menu for selected text offers Share and Search. */}
       <InkText look="letter" selectable={reader.isParents}>
-        {withoutPiles(body)}
+        {withoutExcessAccents(body)}
       </InkText>
       {wishSnapshot.length > 0 && (
         <InkText look="title" ink="berry" role="heading">

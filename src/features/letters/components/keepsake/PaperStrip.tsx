@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import seal from "@/assets/art/seal.json";
 import { radius, space, stationery } from "@/constants/theme";
 import { Artwork } from "@/src/components/ui/Artwork";
-import { FixedScheme } from "@/src/components/ui/themed";
+import { ColourScheme } from "@/src/components/ui/themed";
 
 export const PAPER_MARGIN = space.lg;
 
@@ -21,7 +21,7 @@ export function PaperStrip({ end, paperWidth, children }: Props) {
     <View style={[styles.paper, end && styles[end]]}>
       {end === "top" && <PaperTrim width={paperWidth} />}
       <View style={[styles.words, end === "top" && styles.first]}>
-        <FixedScheme value="light">{children}</FixedScheme>
+        <ColourScheme value="light">{children}</ColourScheme>
       </View>
       {end === "bottom" && <PaperTrim width={paperWidth} />}
     </View>

@@ -5,11 +5,11 @@ import type { Postbox, Settings } from "@/src/domain/records";
 import { isAsSealed } from "@/src/domain/seasons";
 import { now } from "@/src/services/clockService";
 
-import { freshSettings } from "./familyStore";
-import { decodeDraft, decodeLetter, decodeWishes } from "./persistence/decoding";
-import * as keys from "./persistence/storageKeys";
-import * as records from "./persistence/storedRecords";
-import { showToast } from "./toastStore";
+import { freshSettings } from "../familyStore";
+import { decodeDraft, decodeLetter, decodeWishes } from "../persistence/decoding";
+import * as keys from "../persistence/storageKeys";
+import * as records from "../persistence/storedRecords";
+import { showToast } from "../ui/toastStore";
 
 function saveRebuilt(key: string, record: unknown) {
   if (!records.isUnreadable(key)) void records.saveRecords({ [key]: record });

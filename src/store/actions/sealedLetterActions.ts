@@ -4,11 +4,11 @@ import { Refusal } from "@/src/domain/refusal";
 import { now } from "@/src/services/clockService";
 import { composeMail, hasMailAccount } from "@/src/services/mailService";
 
-import { useFamily } from "./familyStore";
-import { requireParent } from "./parentGate";
-import { decodeLetter } from "./persistence/decoding";
-import { isStored, loadRecord, saveRecords } from "./persistence/storedRecords";
-import { showToast } from "./toastStore";
+import { useFamily } from "../familyStore";
+import { requireParent } from "../parentGate";
+import { decodeLetter } from "../persistence/decoding";
+import { isStored, loadRecord, saveRecords } from "../persistence/storedRecords";
+import { showToast } from "../ui/toastStore";
 
 const MAIL_TOASTS: Record<MailResult, string> = {
   sent: "Copy sent",

@@ -1,10 +1,10 @@
 /** A form is stored while the picker is open, since Android may restart the app behind it. */
 import type { InterruptedPostbox, InterruptedWish } from "@/src/domain/records";
 
-import { useFamily } from "./familyStore";
-import { INTERRUPTED_POSTBOX_KEY, INTERRUPTED_WISH_KEY } from "./persistence/storageKeys";
-import { saveRecords } from "./persistence/storedRecords";
+import { useFamily } from "../familyStore";
 import { tidyScratchFiles } from "./pictureJobs";
+import { INTERRUPTED_POSTBOX_KEY, INTERRUPTED_WISH_KEY } from "../persistence/storageKeys";
+import { saveRecords } from "../persistence/storedRecords";
 
 export function rememberWishForm(interruptedWish: InterruptedWish) {
   useFamily.setState({ interruptedWish });

@@ -12,7 +12,7 @@ import { pictureAddress } from "@/src/services/pictureFileService";
 import { decodeOriginal, importCut, importPhoto } from "@/src/services/pictureImportService";
 import { copyToScratch, isDiskFull } from "@/src/services/scratchFileService";
 
-import { askForParent } from "./parentGate";
+import { askForParent } from "../parentGate";
 import { usePhotoBatches } from "./photoBatchStore";
 import { holdPicture, releasePictures } from "./pictureCleanup";
 import { forgetJobs, giveCopies, isWanted, tidyScratchFiles, type PictureJob } from "./pictureJobs";

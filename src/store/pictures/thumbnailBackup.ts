@@ -4,9 +4,9 @@ import pLimit from "p-limit";
 import { picturesMentionedIn, thumbnailOf } from "@/src/domain/pictureNames";
 import * as files from "@/src/services/pictureFileService";
 
-import { useFamily } from "./familyStore";
-import { POSTBOXES_KEY } from "./persistence/storageKeys";
-import { readLatest, storedKeys } from "./persistence/storedRecords";
+import { useFamily } from "../familyStore";
+import { POSTBOXES_KEY } from "../persistence/storageKeys";
+import { readLatest, storedKeys } from "../persistence/storedRecords";
 
 // The rest of the 25 MB is for the database's own overhead, and what is written before next time.
 const BACKUP_BYTES = 20 * 1024 * 1024;

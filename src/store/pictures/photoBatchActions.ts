@@ -5,13 +5,13 @@ import { countInWords } from "@/src/domain/text";
 import { automaticTitle } from "@/src/domain/wishTitles";
 import { discardScratchFile } from "@/src/services/scratchFileService";
 
-import { openedContents } from "./familyStore";
+import { openedContents } from "../familyStore";
 import { closeBatch, usePhotoBatches, type PhotoBatch } from "./photoBatchStore";
 import { explainFailure, keepPhoto } from "./pictureActions";
 import { releasePictures } from "./pictureCleanup";
 import { isWanted, startJob } from "./pictureJobs";
-import { showToast } from "./toastStore";
-import { addWish } from "./wishActions";
+import { addWish } from "../actions/wishActions";
+import { showToast } from "../ui/toastStore";
 
 function addPhotoWish(postboxId: string, picturePath: string) {
   try {

@@ -1,7 +1,7 @@
 /** Who still wants picture work done, and which of the picker's copies each of them has. */
 import { discardScratchFile, emptyScratchFolders } from "@/src/services/scratchFileService";
 
-import { useFamily } from "./familyStore";
+import { useFamily } from "../familyStore";
 
 export type PictureJob = symbol;
 

@@ -4,28 +4,28 @@ import pLimit from "p-limit";
 import { isPictureFile, picturesMentionedIn } from "@/src/domain/pictureNames";
 import type { Postbox } from "@/src/domain/records";
 
-import { isStorageIntact } from "./persistence/intactStorage";
+import { isStorageIntact } from "../persistence/intactStorage";
 import {
   canMentionPictures,
   isKeptFor,
   isSetAside,
   keptForKey,
   ownerOf,
-} from "./persistence/storageKeys";
+} from "../persistence/storageKeys";
 import {
   isStored,
   readFromDisk,
   readLatest,
   saveRecords,
   storedKeys,
-} from "./persistence/storedRecords";
+} from "../persistence/storedRecords";
 import {
   discardPictures,
-  forgetStubbornPictures,
+  forgetUndeletedPictures,
   storedPictures,
-} from "./persistence/unwantedPictures";
-import { useWaitingChanges } from "./persistence/waitingChanges";
-import { flushWrites } from "./persistence/writeQueue";
+} from "../persistence/unwantedPictures";
+import { useWaitingChanges } from "../persistence/waitingChanges";
+import { flushWrites } from "../persistence/writeQueue";
 
 /** Pictures that an open editor has and no record does yet. */
 const held = new Set<string>();
@@ -106,7 +106,7 @@ export function releasePictures(paths: (string | null)[], postboxId: string | nu
 export function forgetPictures() {
   held.clear();
   released.clear();
-  forgetStubbornPictures();
+  forgetUndeletedPictures();
 }
 
 export async function picturesOwnedBy({ id, photoPath }: Postbox) {

@@ -6,10 +6,10 @@ import { isBlank } from "@/src/domain/text";
 import { now } from "@/src/services/clockService";
 import { newId } from "@/src/services/idService";
 
-import { editableContents, updateContents } from "./familyStore";
-import { wishesKey } from "./persistence/storageKeys";
-import { refuseIfUnreadable, saveRecords } from "./persistence/storedRecords";
-import { releasePictures } from "./pictureCleanup";
+import { editableContents, updateContents } from "../familyStore";
+import { wishesKey } from "../persistence/storageKeys";
+import { refuseIfUnreadable, saveRecords } from "../persistence/storedRecords";
+import { releasePictures } from "../pictures/pictureCleanup";
 
 function saveWishes(postboxId: string, inOrder: Wish[]) {
   // A wish that stays as it was keeps its identity, so its card is not drawn again.

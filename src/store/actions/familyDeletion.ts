@@ -2,20 +2,20 @@
 import { seasonAt } from "@/src/domain/christmasDates";
 import { now } from "@/src/services/clockService";
 
-import { freshSettings, useFamily } from "./familyStore";
-import { askParentAgain, lockParentMode } from "./parentGate";
-import { SETTINGS_KEY, VERSION_KEY } from "./persistence/storageKeys";
-import * as records from "./persistence/storedRecords";
+import { freshSettings, useFamily } from "../familyStore";
+import { askParentAgain, lockParentMode } from "../parentGate";
+import { rescheduleReminders } from "./reminderActions";
+import { SETTINGS_KEY, VERSION_KEY } from "../persistence/storageKeys";
+import * as records from "../persistence/storedRecords";
 import {
   discardPictures,
-  hasStubbornPictures,
+  hasUndeletedPictures,
   storedPictures,
-} from "./persistence/unwantedPictures";
-import { abandonImport } from "./pictureActions";
-import { forgetPictures } from "./pictureCleanup";
-import { tidyScratchFiles } from "./pictureJobs";
-import { rescheduleReminders } from "./reminderActions";
-import { showToast } from "./toastStore";
+} from "../persistence/unwantedPictures";
+import { abandonImport } from "../pictures/pictureActions";
+import { forgetPictures } from "../pictures/pictureCleanup";
+import { tidyScratchFiles } from "../pictures/pictureJobs";
+import { showToast } from "../ui/toastStore";
 
 function forgetFamily() {
   records.resetStoredKeys(records.storedKeys());
@@ -30,7 +30,7 @@ function forgetFamily() {
 
 async function closeErasure() {
   const isSetUpAgain = records.isStored(SETTINGS_KEY);
-  if (!hasStubbornPictures() && !isSetUpAgain) await records.saveRecords({ [VERSION_KEY]: null });
+  if (!hasUndeletedPictures() && !isSetUpAgain) await records.saveRecords({ [VERSION_KEY]: null });
 }
 
 /** For a launch that finds the version key alone. */
@@ -43,13 +43,13 @@ export async function deleteAllData() {
   if (!(await askParentAgain("Delete all data"))) return false;
   abandonImport();
   const haveRecordsGone = await records.deleteRecords({
-    isDoomed: (key) => key !== VERSION_KEY,
+    isToDelete: (key) => key !== VERSION_KEY,
     deletePictures: await storedPictures(),
     onCertain: forgetFamily,
   });
   tidyScratchFiles();
   await Promise.all([closeErasure(), rescheduleReminders()]);
-  if (!haveRecordsGone || hasStubbornPictures()) {
+  if (!haveRecordsGone || hasUndeletedPictures()) {
     showToast("Not everything could be deleted yet. The app will try again.");
   }
   return true;

@@ -16,12 +16,12 @@ import {
   postboxesWith,
   updateContents,
   useFamily,
-} from "./familyStore";
-import { askForParent, lockParentMode } from "./parentGate";
-import * as keys from "./persistence/storageKeys";
-import { refuseIfUnreadable, saveRecords } from "./persistence/storedRecords";
-import { isAddingPhotos } from "./photoBatchStore";
-import { refreshToday } from "./todayStore";
+} from "../familyStore";
+import { askForParent, lockParentMode } from "../parentGate";
+import * as keys from "../persistence/storageKeys";
+import { refuseIfUnreadable, saveRecords } from "../persistence/storedRecords";
+import { isAddingPhotos } from "../pictures/photoBatchStore";
+import { refreshToday } from "../todayStore";
 
 /** A draft past the limit is kept too; it only cannot be sealed. */
 export function saveDraft(postboxId: string, typed: string) {

@@ -1,9 +1,9 @@
 /** Reads a postbox's wishes, draft and doors when it is first opened. */
-import { findPostbox, useFamily, type PostboxContents } from "./familyStore";
-import { decodeDoors, decodeDraft, decodeWishes } from "./persistence/decoding";
-import { doorsKey, draftKey, wishesKey } from "./persistence/storageKeys";
-import * as records from "./persistence/storedRecords";
-import { showToast } from "./toastStore";
+import { findPostbox, useFamily, type PostboxContents } from "../familyStore";
+import { decodeDoors, decodeDraft, decodeWishes } from "../persistence/decoding";
+import { doorsKey, draftKey, wishesKey } from "../persistence/storageKeys";
+import * as records from "../persistence/storedRecords";
+import { showToast } from "../ui/toastStore";
 
 /** The reads in progress, by postbox. */
 const reads = new Map<string, Promise<void>>();

@@ -4,11 +4,11 @@ import { tidyLine } from "@/src/domain/text";
 import { now } from "@/src/services/clockService";
 import { newPostboxId } from "@/src/services/idService";
 
-import { EMPTY_CONTENTS, existingPostbox, postboxesWith, useFamily } from "./familyStore";
-import { requireParent } from "./parentGate";
-import { POSTBOXES_KEY, wishesKey } from "./persistence/storageKeys";
-import { saveRecords } from "./persistence/storedRecords";
-import { releasePictures } from "./pictureCleanup";
+import { EMPTY_CONTENTS, existingPostbox, postboxesWith, useFamily } from "../familyStore";
+import { requireParent } from "../parentGate";
+import { POSTBOXES_KEY, wishesKey } from "../persistence/storageKeys";
+import { saveRecords } from "../persistence/storedRecords";
+import { releasePictures } from "../pictures/pictureCleanup";
 
 export const nicknamesBesides = (postboxId: string | undefined) =>
   useFamily.getState().postboxes.flatMap(({ id, nickname }) => (id === postboxId ? [] : nickname));

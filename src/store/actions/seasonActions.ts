@@ -11,20 +11,20 @@ import {
   openedContents,
   useFamily,
   type PostboxContents,
-} from "./familyStore";
-import { askForParent, askParentAgain, requireParent } from "./parentGate";
-import { decodeDraft, decodeLetter } from "./persistence/decoding";
+} from "../familyStore";
+import { rescheduleReminders } from "./reminderActions";
+import { openPostbox } from "../lifecycle/postboxContents";
+import { askForParent, askParentAgain, requireParent } from "../parentGate";
+import { decodeDraft, decodeLetter } from "../persistence/decoding";
 import {
   doorsKey,
   draftKey,
   POSTBOXES_KEY,
   SETTINGS_KEY,
   wishesKey,
-} from "./persistence/storageKeys";
-import { isUnreadable, peekRecord, saveRecords } from "./persistence/storedRecords";
-import { openPostbox } from "./postboxContents";
-import { rescheduleReminders } from "./reminderActions";
-import { refreshToday } from "./todayStore";
+} from "../persistence/storageKeys";
+import { isUnreadable, peekRecord, saveRecords } from "../persistence/storedRecords";
+import { refreshToday } from "../todayStore";
 
 /** What a parent is told before agreeing. Nothing beyond it is cleared. */
 type SeasonPlan = {

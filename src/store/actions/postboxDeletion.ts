@@ -7,14 +7,14 @@ import type { Postbox } from "@/src/domain/records";
 import { Refusal } from "@/src/domain/refusal";
 import { inSentence, isSameNickname } from "@/src/domain/text";
 
-import { existingPostbox, useFamily } from "./familyStore";
-import { askParentAgain } from "./parentGate";
-import * as keys from "./persistence/storageKeys";
-import * as records from "./persistence/storedRecords";
-import { hasStubbornPictures } from "./persistence/unwantedPictures";
-import { useWaitingChanges } from "./persistence/waitingChanges";
-import { closeBatch } from "./photoBatchStore";
-import { picturesOwnedBy, sweepPictures } from "./pictureCleanup";
+import { existingPostbox, useFamily } from "../familyStore";
+import { askParentAgain } from "../parentGate";
+import * as keys from "../persistence/storageKeys";
+import * as records from "../persistence/storedRecords";
+import { hasUndeletedPictures } from "../persistence/unwantedPictures";
+import { useWaitingChanges } from "../persistence/waitingChanges";
+import { closeBatch } from "../pictures/photoBatchStore";
+import { picturesOwnedBy, sweepPictures } from "../pictures/pictureCleanup";
 
 /** Saves the list without the deleted postboxes, and only then puts the version key back. */
 export function closeDeletion(postboxes: Postbox[]) {
@@ -55,18 +55,18 @@ export async function deletePostbox(postboxId: string, typedNickname: string) {
   if (!(await askParentAgain("Delete this postbox"))) return false;
   closeBatch(postboxId);
 
-  const isDoomed = (key: string) =>
+  const isToDelete = (key: string) =>
     key === keys.VERSION_KEY || keys.ownerOf(key) === postboxId || couldNameAnyChild(key);
   const { pictures, areAllKnown } = await picturesOwnedBy(existingPostbox(postboxId));
-  const wasDamaged = !areAllKnown || records.storedKeys().filter(keys.isSetAside).some(isDoomed);
+  const wasDamaged = !areAllKnown || records.storedKeys().filter(keys.isSetAside).some(isToDelete);
   const haveRecordsGone = await records.deleteRecords({
-    isDoomed,
+    isToDelete,
     deletePictures: pictures,
     onCertain: () => forgetPostbox(postboxId),
   });
   // What its damaged or unreadable records mentioned is a stray now.
   if (wasDamaged) await sweepPictures();
   if (!haveRecordsGone) return "records";
-  if (hasStubbornPictures()) return "pictures";
+  if (hasUndeletedPictures()) return "pictures";
   return useWaitingChanges.getState().isStuck ? "nickname" : "nothing";
 }

@@ -1,10 +1,10 @@
 /** Asks a parent before the next Christmas starts, saying what it will clear. */
 import { joinNames } from "@/src/domain/text";
 
-import { showDialog } from "./dialogStore";
-import { askForParent, isParentModeStillOpen } from "./parentGate";
+import { askForParent, isParentModeOpen } from "../parentGate";
 import { planNextChristmas, startNextChristmas } from "./seasonActions";
-import { showToast } from "./toastStore";
+import { showDialog } from "../ui/dialogStore";
+import { showToast } from "../ui/toastStore";
 
 /** `keepDraftOf` is the postbox whose draft is under Review. */
 export async function askToStartChristmas(keepDraftOf?: string) {
@@ -12,7 +12,7 @@ export async function askToStartChristmas(keepDraftOf?: string) {
   const { from, season, isEarly, losingWords, canEmptyLists } = plan;
   const nicknames = losingWords.map(({ nickname }) => nickname);
   // On a child's screen, the child would otherwise be the only one to see that warning.
-  const needsWitness = nicknames.length > 0 && !isParentModeStillOpen();
+  const needsWitness = nicknames.length > 0 && !isParentModeOpen();
   if (needsWitness && !(await askForParent(`See what Christmas ${season} will clear`))) return;
 
   const paragraphs = [

@@ -2,7 +2,7 @@ import { acceptStoredLink } from "@/src/domain/links";
 import { Refusal } from "@/src/domain/refusal";
 import { closeInAppBrowser, openInAppBrowser } from "@/src/services/linkService";
 
-import { requireParent, useParentGate } from "./parentGate";
+import { requireParent, useParentGate } from "../parentGate";
 
 export async function openWishLink(link: string) {
   requireParent();

@@ -5,15 +5,15 @@ import type { Postbox } from "@/src/domain/records";
 import { now } from "@/src/services/clockService";
 import { listStoredKeys } from "@/src/services/storageService";
 
-import { finishErasing } from "./familyDeletion";
-import { freshSettings, useFamily } from "./familyStore";
-import * as decoding from "./persistence/decoding";
-import * as keys from "./persistence/storageKeys";
-import * as records from "./persistence/storedRecords";
-import { holdPicture } from "./pictureCleanup";
-import { closeDeletion } from "./postboxDeletion";
 import { rebuildLostRecords } from "./rebuildLostRecords";
-import { showToast } from "./toastStore";
+import { finishErasing } from "../actions/familyDeletion";
+import { closeDeletion } from "../actions/postboxDeletion";
+import { freshSettings, useFamily } from "../familyStore";
+import * as decoding from "../persistence/decoding";
+import * as keys from "../persistence/storageKeys";
+import * as records from "../persistence/storedRecords";
+import { holdPicture } from "../pictures/pictureCleanup";
+import { showToast } from "../ui/toastStore";
 
 /** The version is in two keys, so that damage to one does not hide a newer format. */
 const VERSION_KEYS = [keys.VERSION_KEY, keys.SETTINGS_KEY];

@@ -9,9 +9,9 @@ import {
   openedContents,
   updateContents,
   useFamily,
-} from "./familyStore";
-import { doorsKey } from "./persistence/storageKeys";
-import { saveRecords } from "./persistence/storedRecords";
+} from "../familyStore";
+import { doorsKey } from "../persistence/storageKeys";
+import { saveRecords } from "../persistence/storedRecords";
 
 export const SEAL_FIRST_MESSAGE = "Seal your letter first";
 

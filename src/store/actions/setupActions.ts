@@ -2,10 +2,10 @@ import { seasonAt } from "@/src/domain/christmasDates";
 import { SCHEMA_VERSION } from "@/src/domain/limits";
 import { now } from "@/src/services/clockService";
 
-import { freshSettings, useFamily } from "./familyStore";
-import { unlockParentMode } from "./parentGate";
-import { POSTBOXES_KEY, SETTINGS_KEY, VERSION_KEY } from "./persistence/storageKeys";
-import { saveRecords } from "./persistence/storedRecords";
+import { freshSettings, useFamily } from "../familyStore";
+import { unlockParentMode } from "../parentGate";
+import { POSTBOXES_KEY, SETTINGS_KEY, VERSION_KEY } from "../persistence/storageKeys";
+import { saveRecords } from "../persistence/storedRecords";
 
 /** The test unlock. Passing it is all that setup needs. */
 export async function completeSetup() {

@@ -7,11 +7,11 @@ import { countInWords } from "@/src/domain/text";
 import { now } from "@/src/services/clockService";
 import * as reminders from "@/src/services/reminderService";
 
-import { useFamily } from "./familyStore";
-import { requireParent } from "./parentGate";
-import { SETTINGS_KEY } from "./persistence/storageKeys";
-import { isUnreadable, saveRecords } from "./persistence/storedRecords";
-import { showToast } from "./toastStore";
+import { useFamily } from "../familyStore";
+import { requireParent } from "../parentGate";
+import { SETTINGS_KEY } from "../persistence/storageKeys";
+import { isUnreadable, saveRecords } from "../persistence/storedRecords";
+import { showToast } from "../ui/toastStore";
 
 export const useReminders = create(() => ({ isDenied: false }));
 

@@ -1,14 +1,14 @@
 /** What the app does by itself once its first screen is up. */
 import { onForeground, onLeavingApp } from "@/src/services/appStateService";
 
-import { isParentModeStillOpen } from "./parentGate";
-import { useWaitingChanges } from "./persistence/waitingChanges";
-import { flushWrites } from "./persistence/writeQueue";
-import { deleteReleasedPictures, sweepPictures } from "./pictureCleanup";
-import { tidyScratchFiles } from "./pictureJobs";
-import { rescheduleReminders } from "./reminderActions";
-import { backUpThumbnails } from "./thumbnailBackup";
-import { onNewDay, refreshToday, stopWatchingMidnight } from "./todayStore";
+import { rescheduleReminders } from "../actions/reminderActions";
+import { enforceParentDeadline } from "../parentGate";
+import { useWaitingChanges } from "../persistence/waitingChanges";
+import { flushWrites } from "../persistence/writeQueue";
+import { deleteReleasedPictures, sweepPictures } from "../pictures/pictureCleanup";
+import { tidyScratchFiles } from "../pictures/pictureJobs";
+import { backUpThumbnails } from "../pictures/thumbnailBackup";
+import { onNewDay, refreshToday, stopWatchingMidnight } from "../todayStore";
 
 // Long enough for a child's first taps to go ahead of it.
 const TIDY_AFTER_MS = 3_000;
@@ -19,7 +19,7 @@ export async function tidyAfterLaunch() {
 }
 
 function catchUp() {
-  isParentModeStillOpen();
+  enforceParentDeadline();
   refreshToday();
   void flushWrites();
   void deleteReleasedPictures();
