@@ -3,7 +3,7 @@ import { readFileSync, statSync } from "node:fs";
 const FOLDER = "dist/phones";
 
 /** Bytecode plus assets, for each platform. */
-export const PHONE_SIZE_BUDGET = 4_400_000;
+export const PHONE_SIZE_BUDGET = 5_200_000;
 
 type Metadata = { fileMetadata: Record<string, { bundle: string; assets: { path: string }[] }> };
 

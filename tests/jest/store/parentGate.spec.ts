@@ -15,6 +15,7 @@ import { addWish } from "@/src/store/actions/wishActions";
 import {
   isParentModeOpen,
   lockParentMode,
+  requireParent,
   unlockParentMode,
   useParentGate,
 } from "@/src/store/parentGate";
@@ -87,7 +88,7 @@ test("Parent Mode lasts until just before 5 minutes, however it is used", () => 
 
 test("a clock set back to within the 5 minutes ends it too", () => {
   jest.advanceTimersByTime(4 * 60_000);
-  expect(isParentModeOpen()).toBe(true);
+  expect(requireParent).not.toThrow();
   jest.setSystemTime(Date.now() - 3 * 60_000);
   expect(isParentModeOpen()).toBe(false);
 });
