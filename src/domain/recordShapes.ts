@@ -14,6 +14,7 @@ import {
   type InterruptedWish,
   type LetterDraft,
   type MailLogEntry,
+  type Portrait,
   type Postbox,
   type SealedLetter,
   type Settings,
@@ -24,7 +25,7 @@ import { toyOf } from "./toys";
 export type Shape<Value> = (json: unknown) => json is Value;
 
 /** The compiler asks for a shape for each field of the record. */
-function record<Value>(fields: { [Name in keyof Value]-?: Shape<Value[Name]> }) {
+function record<Value>(fields: { [Name in keyof Required<Value>]: Shape<Value[Name]> }) {
   const checks: [string, Shape<unknown>][] = Object.entries(fields);
   return (json: unknown): json is Value =>
     typeof json === "object" &&
@@ -40,6 +41,10 @@ const orNull =
   <Value>(shape: Shape<Value>) =>
   (json: unknown): json is Value | null =>
     json === null || shape(json);
+const optional =
+  <Value>(shape: Shape<Value>) =>
+  (json: unknown): json is Value | undefined =>
+    json === undefined || shape(json);
 const oneOf =
   <Value>(values: readonly Value[]) =>
   (json: unknown): json is Value =>
@@ -66,12 +71,16 @@ export const isSettings = record<Settings>({
   schemaVersion: whole,
 });
 
+const portrait = { avatarId: orNull(oneOf(AVATAR_IDS)), photoPath: picture };
+const isPortrait = record<Portrait>(portrait);
+const lastChange = { updatedAt: instant, sealsBefore: optional(whole) };
+
 export const isPostbox = record<Postbox>({
   id,
   nickname: text,
   avatarKind: oneOf(["builtin", "photo"] as const),
-  avatarId: orNull(oneOf(AVATAR_IDS)),
-  photoPath: picture,
+  ...portrait,
+  earlierStamp: optional(orNull(isPortrait)),
   createdAt: instant,
   status: oneOf(["writing", "sealed"] as const),
   season: whole,
@@ -93,7 +102,8 @@ export const isWish = record<Wish>({
   postboxId: id,
   order: whole,
   createdAt: instant,
-  updatedAt: instant,
+  ...lastChange,
+  isTitleTyped: optional(flag),
 });
 
 export const isDraft = record<LetterDraft>({
@@ -110,6 +120,7 @@ export const isLetterHead = record<Omit<SealedLetter, "wishSnapshot" | "emailLog
   id,
   postboxId: id,
   nickname: text,
+  stamp: optional(isPortrait),
   season: whole,
   body: text,
   sealedAt: instant,

@@ -14,15 +14,18 @@ export type Settings = {
   schemaVersion: number;
 };
 
-export type Postbox = {
+/** A photo, when there is one, is shown in place of the built-in avatar. */
+export type Portrait = { avatarId: AvatarId | null; photoPath: string | null };
+
+export type Postbox = Portrait & {
   id: string;
   nickname: string;
   avatarKind: "builtin" | "photo";
-  avatarId: AvatarId | null;
-  photoPath: string | null;
   createdAt: string;
   status: "writing" | "sealed";
   season: number;
+  /** For its letters that hold no stamp; null if there are none. Absent, they show today's. */
+  earlierStamp?: Portrait | null;
 };
 
 export type FrozenWish = {
@@ -33,13 +36,22 @@ export type FrozenWish = {
   picturePath: string | null;
 };
 
-export type Wish = FrozenWish & {
-  id: string;
-  postboxId: string;
-  order: number;
-  createdAt: string;
+/** When a wish or a draft was made or last changed. */
+export type LastChange = {
   updatedAt: string;
+  /** How many letters its postbox had sealed by then. Unlike the clock, this cannot be set back. */
+  sealsBefore?: number;
 };
+
+export type Wish = FrozenWish &
+  LastChange & {
+    id: string;
+    postboxId: string;
+    order: number;
+    createdAt: string;
+    /** False for a title that its picture brought. */
+    isTitleTyped?: boolean;
+  };
 
 export type LetterDraft = { postboxId: string; season: number; body: string; updatedAt: string };
 
@@ -49,6 +61,7 @@ export type SealedLetter = {
   id: string;
   postboxId: string;
   nickname: string;
+  stamp?: Portrait;
   season: number;
   body: string;
   wishSnapshot: FrozenWish[];

@@ -16,6 +16,12 @@ export const TOYS = {
 
 export type ToyId = keyof typeof TOYS;
 
+const PLURAL: ToyId[] = ["artist-palette", "books"];
+
+/** As a letter asks for it: "a bicycle", "some books". */
+export const toyPhrase = (toy: ToyId) =>
+  `${PLURAL.includes(toy) ? "some" : "a"} ${TOYS[toy].toLowerCase()}`;
+
 export const TOY_IDS = Object.keys(TOYS) as ToyId[];
 
 /** A toy takes the place of a file name in a wish's `picturePath`. */

@@ -4,12 +4,14 @@ import { SCHEMA_VERSION } from "@/src/domain/limits";
 import type {
   InterruptedPostbox,
   InterruptedWish,
+  LastChange,
   Postbox,
   SealedLetter,
   Settings,
   Wish,
 } from "@/src/domain/records";
 import { Refusal } from "@/src/domain/refusal";
+import { now } from "@/src/services/clockService";
 
 import type { LetterEntry } from "./persistence/storageKeys";
 
@@ -88,6 +90,17 @@ export function openedContents(postboxId: string) {
   if (!contents) throw new Refusal("That postbox is still opening. Please try again.");
   return contents;
 }
+
+/** The letters that are still waiting for the disk too. */
+export function everySealOf(postboxId: string) {
+  const { unsavedLetters, letterIndex } = useFamily.getState();
+  return [...unsavedLetters, ...letterIndex].filter((entry) => entry.postboxId === postboxId);
+}
+
+export const changedNow = (postboxId: string): LastChange => ({
+  updatedAt: now().toISOString(),
+  sealsBefore: everySealOf(postboxId).length,
+});
 
 export const SEALED_MESSAGE = "Sealed — a grown-up can unlock it";
 

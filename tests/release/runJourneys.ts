@@ -1,4 +1,4 @@
-/** Takes one platform's bundle through every journey, each on a new phone. */
+/** Takes one platform's bundle through every journey, or those named in JOURNEY, each on a new phone. */
 import "./pretendPlatform";
 
 import assert from "node:assert/strict";
@@ -35,6 +35,7 @@ async function main() {
   process.exitCode = 1;
   let failures = 0;
   for (const [name, journey] of Object.entries(JOURNEYS)) {
+    if (!name.includes(process.env.JOURNEY ?? "")) continue;
     resetPhone();
     clock.now = firstDay;
     try {

@@ -3,10 +3,9 @@ import { MAX_WISHES } from "@/src/domain/limits";
 import type { Wish, WishFields } from "@/src/domain/records";
 import { Refusal } from "@/src/domain/refusal";
 import { isBlank } from "@/src/domain/text";
-import { now } from "@/src/services/clockService";
 import { newId } from "@/src/services/idService";
 
-import { editableContents, updateContents } from "../familyStore";
+import { changedNow, editableContents, updateContents } from "../familyStore";
 import { wishesKey } from "../persistence/storageKeys";
 import { refuseIfUnreadable, saveRecords } from "../persistence/storedRecords";
 import { releasePictures } from "../pictures/pictureCleanup";
@@ -33,7 +32,7 @@ const insertedAt = (others: Wish[], at: number, wish: Wish) => [
 
 function changeWish(postboxId: string, wishId: string, change: (wish: Wish) => Partial<Wish>) {
   const { wish, others, at } = findWish(postboxId, wishId);
-  const changed = { ...wish, ...change(wish), updatedAt: now().toISOString() };
+  const changed = { ...wish, ...change(wish), ...changedNow(postboxId) };
   saveWishes(postboxId, insertedAt(others, at, changed));
   if (changed.picturePath !== wish.picturePath) releasePictures([wish.picturePath], postboxId);
 }
@@ -50,9 +49,9 @@ export function requireRoomForWish(postboxId: string) {
 export function addWish(postboxId: string, fields: WishFields) {
   requireRoomForWish(postboxId);
   const { wishes } = editableContents(postboxId);
-  const createdAt = now().toISOString();
+  const made = changedNow(postboxId);
   const wish = { id: newId(), postboxId, ...acceptWish(fields), order: wishes.length };
-  saveWishes(postboxId, [...wishes, { ...wish, createdAt, updatedAt: createdAt }]);
+  saveWishes(postboxId, [...wishes, { ...wish, createdAt: made.updatedAt, ...made }]);
   return wish.id;
 }
 
@@ -62,13 +61,14 @@ export const editWish = (postboxId: string, wishId: string, fields: WishFields) 
 /** One write for all of them. A blank title keeps the old one, and a bad one changes nothing. */
 export function renameWishes(postboxId: string, titlesByWishId: Record<string, string>) {
   const { wishes } = editableContents(postboxId);
-  const updatedAt = now().toISOString();
+  const changed = changedNow(postboxId);
   const renamed = wishes.map((wish) => {
     const typed = titlesByWishId[wish.id] ?? "";
     if (isBlank(typed)) return wish;
-    const fields = { ...wish, title: typed, note: "", link: wish.link ?? "" };
-    const { title, link } = acceptWish(fields, wish.link);
-    return title === wish.title && link === wish.link ? wish : { ...wish, title, link, updatedAt };
+    const fields = { ...wish, title: typed, link: wish.link ?? "" };
+    const { title, note, link } = acceptWish(fields, wish.link);
+    const isSame = title === wish.title && note === wish.note && link === wish.link;
+    return isSame ? wish : { ...wish, title, note, link, ...changed };
   });
   if (renamed.some((wish, at) => wish !== wishes[at])) saveWishes(postboxId, renamed);
 }

@@ -11,6 +11,20 @@ export const wishesKey = (postboxId: string) => `wishes:${postboxId}`;
 export const draftKey = (postboxId: string) => `draft:${postboxId}`;
 export const doorsKey = (postboxId: string) => `doors:${postboxId}`;
 
+export const earlyStartKey = (postboxId: string, seasonLeft: number) =>
+  `earlyStart:${postboxId}:${seasonLeft}`;
+
+const EARLY_START = /^earlyStart:([\w-]+):(\d+)$/;
+
+/** Oldest first. */
+export const earlyStartsAmong = (keys: string[]) =>
+  keys
+    .flatMap((key) => {
+      const [, postboxId, season] = EARLY_START.exec(key) ?? [];
+      return postboxId ? { key, postboxId, season: Number(season) } : [];
+    })
+    .sort((one, other) => one.season - other.season);
+
 const SET_ASIDE = "setAside:";
 export const setAsideKey = (key: string, copyId: string) => `${SET_ASIDE}${key}:${copyId}`;
 export const isSetAside = (key: string) => key.startsWith(SET_ASIDE);
@@ -20,11 +34,11 @@ const KEPT_FOR = "keptFor:";
 export const keptForKey = (copyKey: string) => copyKey.replace(SET_ASIDE, KEPT_FOR);
 export const isKeptFor = (key: string) => key.startsWith(KEPT_FOR);
 
-const OWNED = /(?:wishes|draft|doors|letter):([\w-]+)/;
+const OWNED = /(?:wishes|draft|doors|letter|earlyStart):([\w-]+)/;
 /** The postbox that a key, or its set-aside copy, belongs to. */
 export const ownerOf = (key: string) => OWNED.exec(key)?.[1];
 
-const WITH_PICTURES = /^(?:\w+:)?(?:wishes:|letter:|postboxes|interrupted|journal:)/;
+const WITH_PICTURES = /^(?:\w+:)?(?:wishes:|letter:|earlyStart:|postboxes|interrupted|journal:)/;
 /** True of such a key's set-aside copies too. */
 export const canMentionPictures = (key: string) => WITH_PICTURES.test(key);
 
