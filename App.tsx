@@ -10,6 +10,7 @@ import { TroubleScreen } from "@/src/components/TroubleScreen";
 import { loadFonts } from "@/src/components/ui/fonts";
 import { ColourScheme } from "@/src/components/ui/themed";
 import { TouchWatcher } from "@/src/components/ui/touches";
+import { UnsavedSpeech } from "@/src/components/UnsavedBanner";
 import { FamilyRoot } from "@/src/navigation/FamilyRoot";
 import { startGestures } from "@/src/services/gestureService";
 import { useFamily } from "@/src/store/familyStore";
@@ -46,6 +47,7 @@ export function App() {
       <TouchWatcher>
         <SafeAreaProvider>
           <StatusBar style="auto" />
+          <UnsavedSpeech />
           {canShow && (
             <ColourScheme value={scheme}>
               <ErrorBoundary FallbackComponent={Crashed}>

@@ -65,7 +65,7 @@ module.exports = defineConfig([
     plugins: { "react-native": reactNative },
     rules: {
       "react-native/no-inline-styles": "error",
-      "react-native/no-raw-text": ["error", { skip: ["InkText"] }],
+      "react-native/no-raw-text": ["error", { skip: ["InkText", "SpokenText"] }],
       "import/no-restricted-paths": [
         "error",
         { zones: [...downwardOnly, ...featuresApart, persistenceBelowScreens] },

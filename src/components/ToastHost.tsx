@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, size, space } from "@/constants/theme";
 import { hideToast, useToast } from "@/src/store/ui/toastStore";
 
-import { InkText } from "./ui/InkText";
+import { SpokenText } from "./ui/SpokenText";
 import { themed } from "./ui/themed";
 
 const readingTime = (message: string) => 3_000 + message.length * 50;
@@ -23,12 +23,14 @@ export function ToastHost() {
         visible
         duration={readingTime(message)}
         onDismiss={hideToast}
+        // Or Android could say it twice.
+        accessibilityLiveRegion="none"
         wrapperStyle={styles.wrapper}
         style={styles.toast}
       >
-        <InkText ink="page" role="alert">
+        <SpokenText ink="page" role="alert">
           {message}
-        </InkText>
+        </SpokenText>
       </Snackbar>
     </View>
   );

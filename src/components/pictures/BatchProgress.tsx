@@ -6,9 +6,12 @@ import { closeBatch, usePhotoBatches } from "@/src/store/pictures/photoBatchStor
 
 import { ActionButton } from "../ui/ActionButton";
 import { Glyph } from "../ui/Glyph";
-import { InkText } from "../ui/InkText";
 import { Notice } from "../ui/Notice";
+import { SpokenText } from "../ui/SpokenText";
 import { themed } from "../ui/themed";
+
+// About as long as a count takes to say, so that speech never falls behind.
+const COUNT_REST_MS = 1_000;
 
 /** How far several photos have got, and afterwards which of them failed. */
 export function BatchProgress({ postboxId }: { postboxId: string }) {
@@ -30,7 +33,7 @@ export function BatchProgress({ postboxId }: { postboxId: string }) {
     <View style={styles.row}>
       <Glyph name="image-outline" ink="pine" side={32} />
       <View style={styles.progress}>
-        <InkText look="strong" aria-live="polite">{`${place} of ${total}`}</InkText>
+        <SpokenText look="strong" restMs={COUNT_REST_MS}>{`${place} of ${total}`}</SpokenText>
         <View style={styles.track}>
           <View style={[styles.fill, filled]} />
         </View>

@@ -6,9 +6,9 @@ import type { PictureWork } from "@/src/hooks/usePictureWork";
 import { OpenSettingsButton } from "../OpenSettingsButton";
 import { ActionButton } from "../ui/ActionButton";
 import { ButtonRow } from "../ui/ButtonRow";
-import { InkText } from "../ui/InkText";
 import { Notice } from "../ui/Notice";
 import { Revealed } from "../ui/ScrollArea";
+import { SpokenText } from "../ui/SpokenText";
 import { usePalette } from "../ui/themed";
 
 /** `alternative` points to the built-in pictures, for when the camera or photos are refused. */
@@ -21,7 +21,7 @@ export function PictureWorkStatus({ work: { isBusy, problem, stop }, alternative
       <Revealed key="busy">
         <ButtonRow>
           <ActivityIndicator color={primary} aria-label="Working" />
-          <InkText aria-live="polite">Getting your picture…</InkText>
+          <SpokenText>Getting your picture…</SpokenText>
           <ActionButton label="Stop" icon="close" outlined onPress={stop} />
         </ButtonRow>
       </Revealed>

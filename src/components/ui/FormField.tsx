@@ -8,10 +8,20 @@ import { takeSecondTouch } from "@/src/services/touchService";
 
 import { InkText } from "./InkText";
 import { KeepInView, type Measurable } from "./ScrollArea";
+import { scrollToCaret } from "./scrollToCaret";
+import { SpokenText } from "./SpokenText";
 import { themed, usePalette } from "./themed";
 import { useInsertionCheck } from "./useInsertionCheck";
 
-export type Caret = { start: number; end: number };
+export type Caret = {
+  start: number;
+  end: number;
+  /** Only scrolls there. The keyboard stays as it is, up or down. */
+  withoutKeyboard?: true;
+};
+
+// A count of extra characters changes at each key, and saying each would drown the typing.
+const TYPING_PAUSE_MS = 3_000;
 
 type Props = Omit<TextInputProps, "maxLength"> & {
   label: string;
@@ -51,7 +61,9 @@ export function FormField(props: Props) {
   }, [hasProblem, keepInView]);
 
   useEffect(() => {
-    if (caret) typing.current?.focus();
+    if (!caret || !typing.current) return;
+    if (caret.withoutKeyboard) scrollToCaret(typing.current, caret.start, caret.end);
+    else typing.current.focus();
   }, [caret]);
 
   return (
@@ -84,9 +96,9 @@ export function FormField(props: Props) {
         ]}
       />
       {hasProblem && (
-        <InkText ink="berry" role="alert" aria-live="polite">
+        <SpokenText ink="berry" role="alert" restMs={TYPING_PAUSE_MS}>
           {message}
-        </InkText>
+        </SpokenText>
       )}
     </View>
   );

@@ -5,6 +5,7 @@ import { radius, space, tinted, type Tone } from "@/constants/theme";
 
 import { Glyph, type GlyphName } from "./Glyph";
 import { InkText } from "./InkText";
+import { SpokenText } from "./SpokenText";
 import { usePalette } from "./themed";
 
 type Props = {
@@ -28,9 +29,7 @@ export function Notice({
     <View style={[styles.notice, fill]}>
       <View style={styles.row}>
         <Glyph name={icon} ink={tone} />
-        <InkText role={isProblem ? "alert" : undefined} aria-live={isProblem ? "polite" : "off"}>
-          {message}
-        </InkText>
+        {isProblem ? <SpokenText role="alert">{message}</SpokenText> : <InkText>{message}</InkText>}
       </View>
       {children}
     </View>
