@@ -2,31 +2,23 @@
 import "./pretendPlatform";
 
 import assert from "node:assert/strict";
+import { readdirSync } from "node:fs";
 
 import { JourneyApp } from "./journeyApp";
-import { everydayJourneys } from "./journeys/everyday";
-import { formatOneJourneys } from "./journeys/formatOne";
-import { letterJourneys } from "./journeys/letters";
-import { listJourneys } from "./journeys/list";
-import { pictureJourneys } from "./journeys/pictures";
-import { seasonJourneys } from "./journeys/seasons";
-import { standInJourneys } from "./journeys/standIn";
 import { clock } from "./native/eventLoop";
 import { bundleIn, PLATFORM } from "./releaseApp";
 import { screensNeverOpened } from "./screensSeen";
 import { withSourcePlaces } from "./sourcePlaces";
 import { resetPhone } from "../jest/fakes/phone";
 
-const JOURNEYS = {
-  ...standInJourneys,
-  ...everydayJourneys,
-  ...listJourneys,
-  ...pictureJourneys,
-  ...letterJourneys,
-  ...seasonJourneys,
-  ...formatOneJourneys,
-  "between them, they open every screen": () => assert.deepEqual(screensNeverOpened(), []),
-};
+/** Each file in `journeys` exports one object of them, by name. */
+async function allJourneys() {
+  const files = readdirSync("tests/release/journeys");
+  const modules = await Promise.all(files.map((file) => import(`./journeys/${file}`)));
+  return Object.assign({}, ...modules.flatMap(Object.values), {
+    "between them, they open every screen": () => assert.deepEqual(screensNeverOpened(), []),
+  });
+}
 
 async function main() {
   const bundle = bundleIn(process.argv[2]);
@@ -34,7 +26,7 @@ async function main() {
   // A promise that is never settled would otherwise end the run quietly.
   process.exitCode = 1;
   let failures = 0;
-  for (const [name, journey] of Object.entries(JOURNEYS)) {
+  for (const [name, journey] of Object.entries(await allJourneys())) {
     if (!name.includes(process.env.JOURNEY ?? "")) continue;
     resetPhone();
     clock.now = firstDay;
