@@ -10,6 +10,8 @@ const UNTRANSPILED = [
   "standard-navigation",
 ];
 
+const SOURCE = "\\.[jt]sx?$";
+
 const project = (displayName, platform, folders) => ({
   displayName,
   preset: `jest-expo/${platform}`,
@@ -21,6 +23,12 @@ const project = (displayName, platform, folders) => ({
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/$1",
     "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src/index.tsx",
+  },
+  transform: {
+    [SOURCE]: [
+      "<rootDir>/tests/jest/appProcess/transformer.js",
+      { babel: require(`jest-expo/${platform}/jest-preset`).transform[SOURCE] },
+    ],
   },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join("|")})`],
 });

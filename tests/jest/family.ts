@@ -1,8 +1,6 @@
 /** Runs the real store on the pretend phone. */
-import { removeStored } from "@/src/services/storageService";
 import { saveDraft, sealLetter } from "@/src/store/actions/letterActions";
 import { createPostbox } from "@/src/store/actions/postboxActions";
-import { useReminders } from "@/src/store/actions/reminderActions";
 import { openSealedLetter } from "@/src/store/actions/sealedLetterActions";
 import { planNextChristmas, startNextChristmas } from "@/src/store/actions/seasonActions";
 import { completeSetup } from "@/src/store/actions/setupActions";
@@ -11,18 +9,14 @@ import { useFamily } from "@/src/store/familyStore";
 import { tidyAfterLaunch } from "@/src/store/lifecycle/housekeeping";
 import { openFamily } from "@/src/store/lifecycle/launch";
 import { openPostbox } from "@/src/store/lifecycle/postboxContents";
-import { lockParentMode, unlockParentMode, useParentGate } from "@/src/store/parentGate";
-import { useWaitingChanges } from "@/src/store/persistence/waitingChanges";
-import { abandonImport } from "@/src/store/pictures/pictureActions";
-import { forgetPictures, releasePictures } from "@/src/store/pictures/pictureCleanup";
-import { useDialog } from "@/src/store/ui/dialogStore";
+import { unlockParentMode } from "@/src/store/parentGate";
+import { releasePictures } from "@/src/store/pictures/pictureCleanup";
 import { useToast } from "@/src/store/ui/toastStore";
 
+import { forgetAppModules } from "./appProcess/modules";
 import { webpOfSize } from "./fakes/imageManipulator";
 import { failAfter, phone } from "./fakes/phone";
 import { choosePhoto } from "./pictureSteps";
-
-const MEMORY = [useDialog, useFamily, useParentGate, useReminders, useToast, useWaitingChanges];
 
 /** The fakes never wait for a timer, so two turns of the event loop finish everything. */
 export async function settle() {
@@ -33,21 +27,26 @@ export async function settle() {
 export const family = () => useFamily.getState();
 
 export const toasts = [];
-useToast.subscribe(({ message }) => message && toasts.push(message));
+
+/** All that outlives it is the disk and the phone's own settings. */
+function endProcess() {
+  forgetAppModules();
+  // Clearing the timers also winds the clock back.
+  const time = Date.now();
+  jest.clearAllTimers();
+  jest.setSystemTime(time);
+  phone.appStateListeners.clear();
+  phone.unsavedIndex.clear();
+}
 
 /** The process ends, and a new one opens the same disk. */
 export async function launch(fault = null) {
   await settle();
-  lockParentMode();
-  abandonImport();
-  forgetPictures();
-  for (const store of MEMORY) store.setState(store.getInitialState(), true);
+  endProcess();
   phone.fault = null;
-  phone.unsavedIndex.clear();
-  // One call that works makes the service forget that the last process's failed.
-  await removeStored(["nothing"]);
   if (fault) failAfter(fault.step, fault.mode);
   toasts.length = 0;
+  useToast.subscribe(({ message }) => message && toasts.push(message));
   await openFamily();
   await settle();
 }

@@ -1,6 +1,7 @@
 /** Only the native modules are faked. Each fake follows its library's Swift and Kotlin. */
 import { AppState } from "react-native";
 
+import { forgetAppModules } from "./appProcess/modules";
 import { phone, resetPhone } from "./fakes/phone";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -48,4 +49,5 @@ beforeEach(() => {
     doNotFake: ["setImmediate", "nextTick", "queueMicrotask"],
   });
   resetPhone();
+  forgetAppModules();
 });

@@ -1,9 +1,9 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, cleanup, fireEvent, render, screen } from "@testing-library/react-native";
 
 import { App } from "@/App";
 
 import { storedFamily } from "../../support/storedFamily";
-import { phone } from "../fakes/phone";
+import { failAfter, phone } from "../fakes/phone";
 import { launch, settle } from "../family";
 
 export const wait = (ms = 50) =>
@@ -14,6 +14,10 @@ export const wait = (ms = 50) =>
   });
 
 export async function startApp() {
+  await settle();
+  // Screens that are still up go with their process, and can save nothing on the way.
+  failAfter(0, "cut off");
+  cleanup();
   await launch();
   render(<App />);
   await wait();

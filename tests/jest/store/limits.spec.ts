@@ -73,10 +73,7 @@ test("launch and an edit cost the same whatever else the family has stored", asy
     pastLetters,
   });
   const costs = [];
-  for (const children of [
-    [child("A", 0)],
-    [..."ABCDEFGH"].map((nickname) => child(nickname, 10)),
-  ]) {
+  for (const children of [[child("A", 0)], [..."ABCDEFGH"].map((nickname) => child(nickname, 9))]) {
     phone.storage = new Map(Object.entries(storedFamily(children)));
     phone.storageLog = [];
     await launch();
@@ -93,6 +90,6 @@ test("launch and an edit cost the same whatever else the family has stored", asy
       size: family().letterIndex.length,
     });
   }
-  expect(costs[1]).toEqual({ ...costs[0], size: 80 });
+  expect(costs[1]).toEqual({ ...costs[0], size: 72 });
   expect(costs[0].edit).toHaveLength(2);
 });
