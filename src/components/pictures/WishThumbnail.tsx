@@ -6,6 +6,8 @@ import { radius } from "@/constants/theme";
 import { WishPicture, type Pictured } from "./WishPicture";
 import { Tappable } from "../ui/Tappable";
 
+export const THUMBNAIL_SIDE = 92;
+
 type Props = {
   wish: Pictured;
   onView: () => void;
@@ -14,7 +16,7 @@ type Props = {
   side?: number;
 };
 
-export function WishThumbnail({ wish, onView, onChoose, side = 92 }: Props) {
+export function WishThumbnail({ wish, onView, onChoose, side = THUMBNAIL_SIDE }: Props) {
   const [missing, setMissing] = useState<string>();
   const canView = wish.picturePath !== null && wish.picturePath !== missing;
   const onPress = canView ? onView : onChoose;

@@ -10,8 +10,8 @@ import { InkText } from "../ui/InkText";
 
 type Props = {
   wish: FrozenWish;
-  /** On a card that opens the editor: the note is cut short, and the marks are in its own row. */
-  isPreview?: boolean;
+  /** On a card that opens the editor: the lines that title and note share. It has its own marks. */
+  previewLines?: number;
   /** The link opens, in place of its sign. */
   isParents?: boolean;
 };
@@ -32,16 +32,21 @@ export function LinkMark() {
   return <Mark icon="link-variant" label="Link for a grown-up" />;
 }
 
-export function WishWords({ wish: { title, note, favourite, link }, isPreview, isParents }: Props) {
+export function WishWords({ wish, previewLines, isParents }: Props) {
+  const { title, note, favourite, link } = wish;
+  const isPreview = previewLines !== undefined;
+  const titleLines = isPreview && note !== "" ? previewLines - 1 : previewLines;
   return (
     <>
       <View style={styles.heading}>
-        <InkText look="strong">{title}</InkText>
+        <InkText look="strong" numberOfLines={titleLines}>
+          {title}
+        </InkText>
         {favourite && !isPreview && <Mark icon="star" label="Favourite" />}
         {link !== null && !isPreview && !isParents && <LinkMark />}
       </View>
       {note !== "" && (
-        <InkText ink="muted" numberOfLines={isPreview ? 2 : undefined}>
+        <InkText ink="muted" numberOfLines={isPreview ? 1 : undefined}>
           {note}
         </InkText>
       )}

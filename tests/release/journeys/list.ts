@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 
 import { manyWishes } from "../../support/storedFamily";
 import { pickUp } from "../finger";
-import { PAN } from "../native/gestureHandler";
+import { FRAME_MS } from "../native/engine";
+import { PAN, panAround } from "../native/gestureHandler";
 import { storedTitles } from "../onDisk";
 
 async function openList(app, count) {
@@ -17,6 +18,12 @@ async function dragByCards(app, title, cards, options) {
   await app.settle();
 }
 
+/** How far a card is drawn from the place that the list gave it. */
+function shiftOf({ view }) {
+  while (view && !view.animatedStyles) view = view.parent;
+  return Math.abs(view?.animatedStyles.transform[0].translateY ?? 0);
+}
+
 export const listJourneys = {
   async "a card dragged to the top stays there"(app) {
     await openList(app, 3);
@@ -29,6 +36,30 @@ export const listJourneys = {
     await dragByCards(app, "Wish 1", 0.2, { ending: PAN.cancelled });
     await dragByCards(app, "Wish 2", 1);
     assert.deepEqual(storedTitles(), ["Wish 1", "Wish 3", "Wish 2"]);
+  },
+
+  async "after a drop, or a change of mind, every card is in its place"(app) {
+    await openList(app, 3);
+    app.tree.keepAnimatedStyles();
+    await dragByCards(app, "Wish 1", 1);
+    assert.deepEqual(app.all(/^Drag /).map(shiftOf), [0, 0, 0]);
+
+    const handle = await app.reach("Drag Wish 3", "img");
+    await pickUp(app.tree, handle);
+    const pan = panAround(app.tree, handle);
+    const moveThrough = async (...distances) => {
+      for (const distance of distances) {
+        pan(PAN.active, distance);
+        await app.wait(2 * FRAME_MS);
+      }
+    };
+    await moveThrough(0, -40, -80, -80);
+    assert.equal(app.all(/^Drag /).map(shiftOf)[2], 80);
+    await moveThrough(-40, 20);
+    pan(PAN.ended, 20);
+    await app.settle();
+    assert.deepEqual(storedTitles(), ["Wish 2", "Wish 1", "Wish 3"]);
+    assert.deepEqual(app.all(/^Drag /).map(shiftOf), [0, 0, 0]);
   },
 
   async "a card held at the foot of 35 wishes goes to the end"(app) {

@@ -26,6 +26,7 @@ const growth = (node) => Math.max(0, styleOf(node).flexGrow ?? styleOf(node).fle
 /** It has only its share of the spare room, however much it holds. */
 const hasNoBase = (node) =>
   styleOf(node).flex > 0 || (styleOf(node).flexShrink > 0 && growth(node) > 0);
+const marginBelow = ({ props }) => Number(props.marginBottom) || 0;
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
 function sizeOfText(node, room) {
@@ -46,7 +47,8 @@ function flowInColumn(node, room, height) {
   const sizes = children.map((child) => naturalSize(child, room));
   const shrinks = (child) => height !== undefined && hasNoBase(child);
   const bases = children.map((child, index) => (shrinks(child) ? 0 : sizes[index].height));
-  const spare = Math.max(0, (height ?? 0) - sum(bases) - gap * (children.length - 1));
+  const between = sum(children.map(marginBelow)) + gap * (children.length - 1);
+  const spare = Math.max(0, (height ?? 0) - sum(bases) - between);
   const shares = sum(children.map(growth)) || 1;
   let y = 0;
   return children.map((child, index) => {
@@ -54,7 +56,7 @@ function flowInColumn(node, room, height) {
     const width = isCentred || height === undefined ? sizes[index].width : room;
     const box = { x: 0, y, width, height: bases[index] + (spare * growth(child)) / shares };
     if (alignItems === "center") box.x = (room - width) / 2;
-    y += box.height + gap;
+    y += box.height + marginBelow(child) + gap;
     return { child, box };
   });
 }
@@ -89,7 +91,10 @@ function naturalSize(node, outerRoom) {
   const boxes =
     node.name === "RCTText"
       ? [{ x: 0, y: 0, ...sizeOfText(node, room) }]
-      : flow(node, room).map(({ box }) => box);
+      : flow(node, room).map(({ child, box }) => ({
+          ...box,
+          height: box.height + marginBelow(child),
+        }));
   const width = ownWidth ?? Math.max(0, ...boxes.map((it) => it.x + it.width)) + padding.across;
   const height =
     length(props.height, 0) ??

@@ -1,4 +1,4 @@
-/** Reanimated's native side. Its worklets run and hear events; the styles they set are dropped. */
+/** Reanimated's native side. Its worklets run and hear events; the styles they set move nothing. */
 import STATIC_FLAGS from "react-native-reanimated/src/featureFlags/staticFlags.json";
 
 import { ignoring } from "./boundary";
@@ -16,6 +16,17 @@ export function reanimatedModule(device) {
       const inside = device.uiEngine.JSON.parse(JSON.stringify({ ...payload, eventName }));
       loop.post(() => unpack(worklet, device.uiEngine)(loop.uptime, inside), 0, "ui");
     }
+  };
+
+  /** From now on, each view keeps the last styles that a worklet gave it. */
+  tree.keepAnimatedStyles = () => {
+    // A node cannot cross to the other engine here, so this listens where the tags are still known.
+    const manager = device.uiEngine.UpdatePropsManager;
+    const update = manager.update.bind(manager);
+    manager.update = (targets, styles) => {
+      for (const { tag } of targets.value) tree.viewOf(tag).animatedStyles = styles;
+      update(targets, styles);
+    };
   };
 
   function install() {

@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import DraggableFlatList, { type RenderItemParams } from "react-native-draggable-flatlist";
 import type { FlatList } from "react-native-gesture-handler";
 
@@ -9,8 +9,9 @@ import { moveWish } from "@/src/store/actions/wishActions";
 import { attempt } from "@/src/store/ui/toastStore";
 
 import { SwipeableWish } from "./SwipeableWish";
+import { CARD_GAP, cardSizeFor } from "../cardSize";
 import { useEdgeScroll } from "../hooks/useEdgeScroll";
-import { useNewWishInView } from "../hooks/useNewWishInView";
+import { useScrollToAdded } from "../hooks/useScrollToAdded";
 
 const keyOf = (wishId: string) => wishId;
 
@@ -19,8 +20,9 @@ const keyOf = (wishId: string) => wishId;
 const PAN_AFTER = { held: 10, idle: 100_000 };
 // No card can be tapped until a dropped one has settled.
 const SETTLING = { duration: 120, dampingRatio: 1 };
-// A card's picture and its gap. With room for each, a long list's end can be reached at once.
-const LEAST_ROW_HEIGHT = 120;
+// No card comes this near an edge, so the library leaves the scrolling to useEdgeScroll.
+const NEVER_AT_EDGE = -1;
+const TOP_MARGIN = space.lg;
 
 type Props = { postboxId: string; wishIds: string[] };
 
@@ -32,12 +34,22 @@ export function ArrangeableWishes({ postboxId, wishIds }: Props) {
   const [shownIds, setShownIds] = useState(wishIds);
   if (!gesture && shownIds !== wishIds) setShownIds(wishIds);
   const list = useRef<FlatList<string>>(null);
-  const newWishInView = useNewWishInView(list, shownIds);
+  const scrollToAdded = useScrollToAdded(list, shownIds.length);
   const watchDrags = useEdgeScroll(list, isHeld);
+  const { fontScale } = useWindowDimensions();
+  const cardSize = cardSizeFor(fontScale);
+  const length = cardSize.height + CARD_GAP;
 
   const noteSwipe = (isUnderWay: boolean) => setGesture(isUnderWay ? "swipe" : undefined);
-  const renderWish = ({ item, drag }: RenderItemParams<string>) => (
-    <SwipeableWish postboxId={postboxId} wishId={item} onDragStart={drag} onSwipe={noteSwipe} />
+  const renderWish = ({ item, drag, isActive }: RenderItemParams<string>) => (
+    <SwipeableWish
+      postboxId={postboxId}
+      wishId={item}
+      {...cardSize}
+      isHeld={isActive}
+      onDragStart={drag}
+      onSwipe={noteSwipe}
+    />
   );
   const keepNewOrder = ({ from, to }: { from: number; to: number }) => {
     const wishId = shownIds[from];
@@ -47,15 +59,17 @@ export function ArrangeableWishes({ postboxId, wishIds }: Props) {
 
   return (
     <DraggableFlatList
-      {...newWishInView}
+      {...scrollToAdded}
       ref={list}
       data={shownIds}
       keyExtractor={keyOf}
       renderItem={renderWish}
+      getItemLayout={(_ids, index) => ({ index, length, offset: TOP_MARGIN + index * length })}
       onDragBegin={() => setGesture("drag")}
       onDragEnd={keepNewOrder}
       activationDistance={isHeld ? PAN_AFTER.held : PAN_AFTER.idle}
       animationConfig={SETTLING}
+      autoscrollThreshold={NEVER_AT_EDGE}
       onAnimValInit={watchDrags}
       // A phone's scroll view takes any touch that drifts up or down, a swipe included.
       scrollEnabled={!gesture}
@@ -64,16 +78,12 @@ export function ArrangeableWishes({ postboxId, wishIds }: Props) {
       maxToRenderPerBatch={3}
       windowSize={3}
       containerStyle={styles.fill}
-      contentContainerStyle={[
-        columnStyles.column,
-        styles.content,
-        { minHeight: shownIds.length * LEAST_ROW_HEIGHT },
-      ]}
+      contentContainerStyle={[columnStyles.column, styles.content]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { paddingHorizontal: space.lg, paddingTop: space.lg },
+  content: { paddingHorizontal: space.lg, paddingTop: TOP_MARGIN },
 });

@@ -11,14 +11,16 @@ import { toggleFavourite } from "@/src/store/actions/wishActions";
 import { openedContents } from "@/src/store/familyStore";
 import { attempt } from "@/src/store/ui/toastStore";
 
+import { CARD_GAP, type CardSize } from "../cardSize";
 import { confirmDeleteWish, showWishMenu } from "../wishMenu";
 import { WishCard } from "./WishCard";
 
 const DELETE_DISTANCE = 80;
 
-type Props = {
+type Props = CardSize & {
   postboxId: string;
   wishId: string;
+  isHeld: boolean;
   onDragStart: () => void;
   onSwipe: (isUnderWay: boolean) => void;
 };
@@ -33,7 +35,7 @@ function Bin({ isUncovered }: { isUncovered: boolean }) {
   );
 }
 
-export function SwipeableWish({ postboxId, wishId, onDragStart, onSwipe }: Props) {
+export function SwipeableWish({ postboxId, wishId, onSwipe, ...card }: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
   const isSwiping = useRef(false);
@@ -70,6 +72,7 @@ export function SwipeableWish({ postboxId, wishId, onDragStart, onSwipe }: Props
     >
       <Bin isUncovered={wasSwiped} />
       <WishCard
+        {...card}
         wish={wish}
         onEdit={unlessSwiping(() => navigation.navigate("WishEditor", { postboxId, wishId }))}
         onView={unlessSwiping(() =>
@@ -80,7 +83,6 @@ export function SwipeableWish({ postboxId, wishId, onDragStart, onSwipe }: Props
         )}
         onStar={unlessSwiping(() => toggleFavourite(postboxId, wishId))}
         onMenu={unlessSwiping(() => showWishMenu(wish))}
-        onDragStart={onDragStart}
       />
     </SwipeRow>
   );
@@ -88,7 +90,7 @@ export function SwipeableWish({ postboxId, wishId, onDragStart, onSwipe }: Props
 
 const useStyles = themed((palette) =>
   StyleSheet.create({
-    gap: { marginBottom: space.md, userSelect: "none" },
+    gap: { marginBottom: CARD_GAP, userSelect: "none" },
     bin: {
       flex: 1,
       margin: 2,

@@ -10,8 +10,11 @@ import { LinkMark, WishWords } from "@/src/components/wishes/WishWords";
 import type { Wish } from "@/src/domain/records";
 import { takeSecondTouch } from "@/src/services/touchService";
 
-type Props = {
+import type { CardSize } from "../cardSize";
+
+type Props = CardSize & {
   wish: Wish;
+  isHeld: boolean;
   onEdit: () => void;
   onView: () => void;
   onStar: () => void;
@@ -19,10 +22,11 @@ type Props = {
   onDragStart: () => void;
 };
 
-export function WishCard({ wish, onEdit, onView, onStar, onMenu, onDragStart }: Props) {
+export function WishCard(props: Props) {
+  const { wish, height, lines, isHeld, onEdit, onView, onStar, onMenu, onDragStart } = props;
   const { title, note, favourite } = wish;
   return (
-    <StripCard tone={favourite ? "gold" : "primary"}>
+    <StripCard tone={favourite ? "gold" : "primary"} lifted={isHeld} style={{ height }}>
       <View style={styles.picture}>
         <WishThumbnail wish={wish} onView={onView} onChoose={onEdit} />
       </View>
@@ -32,7 +36,7 @@ export function WishCard({ wish, onEdit, onView, onStar, onMenu, onDragStart }: 
           onPress={onEdit}
           style={styles.words}
         >
-          <WishWords wish={wish} isPreview />
+          <WishWords wish={wish} previewLines={lines} />
         </Tappable>
         <View style={styles.controls}>
           <RoundButton
