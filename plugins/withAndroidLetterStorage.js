@@ -17,8 +17,10 @@ const LETTERS = `<include domain="database" path="." /><include domain="file" pa
 const PICTURES = `<include domain="file" path="pictures" />`;
 const TRANSFER_PICTURES = `<include domain="file" path="pictures" requireFlags="deviceToDeviceTransfer" />`;
 const BACKUP_RULES = {
-  letter_backup: `<full-backup-content>${LETTERS}${TRANSFER_PICTURES}</full-backup-content>`,
-  letter_extraction: `<data-extraction-rules><cloud-backup>${LETTERS}</cloud-backup><device-transfer>${LETTERS}${PICTURES}</device-transfer></data-extraction-rules>`,
+  // Before Android 9, `requireFlags` fails the whole file.
+  "xml/letter_backup": `<full-backup-content>${LETTERS}</full-backup-content>`,
+  "xml-v28/letter_backup": `<full-backup-content>${LETTERS}${TRANSFER_PICTURES}</full-backup-content>`,
+  "xml/letter_extraction": `<data-extraction-rules><cloud-backup>${LETTERS}</cloud-backup><device-transfer>${LETTERS}${PICTURES}</device-transfer></data-extraction-rules>`,
 };
 
 function withDatabaseCap(config) {
@@ -46,13 +48,10 @@ function withBackupRuleFiles(config) {
   return withDangerousMod(config, [
     "android",
     async (mod) => {
-      const folder = path.join(mod.modRequest.platformProjectRoot, "app/src/main/res/xml");
-      await fs.mkdir(folder, { recursive: true });
       for (const [name, rules] of Object.entries(BACKUP_RULES)) {
-        await fs.writeFile(
-          path.join(folder, `${name}.xml`),
-          `<?xml version="1.0" encoding="utf-8"?>\n${rules}\n`,
-        );
+        const file = path.join(mod.modRequest.platformProjectRoot, `app/src/main/res/${name}.xml`);
+        await fs.mkdir(path.dirname(file), { recursive: true });
+        await fs.writeFile(file, `<?xml version="1.0" encoding="utf-8"?>\n${rules}\n`);
       }
       return mod;
     },

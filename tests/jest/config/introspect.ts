@@ -14,7 +14,6 @@ export function introspectedConfig() {
   return {
     config,
     ios,
-    manifest: android.manifest.manifest,
     databaseCapMB: Number(databaseCap?.value),
   };
 }

@@ -1,12 +1,23 @@
-import { mkdtempSync, readFileSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { AndroidConfig } from "expo/config-plugins";
+import { readFileSync, rmSync } from "node:fs";
 import { join } from "node:path";
 
-import withAndroidLetterStorage from "@/plugins/withAndroidLetterStorage";
-
+import { generateProjects } from "./generatedProjects";
 import { introspectedConfig } from "./introspect";
 
-const { config, ios, manifest, databaseCapMB } = introspectedConfig();
+const { config, ios } = introspectedConfig();
+const ANDROID = "android/app/src/main";
+
+let projects, manifest;
+const generated = (file) => readFileSync(join(projects, file), "utf8");
+
+beforeAll(async () => {
+  projects = generateProjects();
+  ({ manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(
+    join(projects, ANDROID, "AndroidManifest.xml"),
+  ));
+}, 120_000);
+afterAll(() => rmSync(projects, { recursive: true }));
 
 const permissions = (isRemoved) =>
   manifest["uses-permission"]
@@ -35,10 +46,28 @@ test("Android asks only for permissions that have a job", () => {
     "WRITE_EXTERNAL_STORAGE",
   ]);
   expect(permissions(true)).toEqual([
+    "BIND_GET_INSTALL_REFERRER_SERVICE",
     "READ_EXTERNAL_STORAGE",
     "RECEIVE",
     "RECORD_AUDIO",
     "SYSTEM_ALERT_WINDOW",
+  ]);
+});
+
+test("iOS asks about no other app", () => {
+  const settings = generated("ios/ChristmasLetterSanta/Info.plist");
+  expect(settings).toContain("NSFaceIDUsageDescription");
+  expect(settings).not.toContain("LSApplicationQueriesSchemes");
+});
+
+test("Android does not mirror the English app for a right-to-left language", () => {
+  expect(manifest.application[0].$["android:supportsRtl"]).toBe("false");
+});
+
+test("an Android tablet needs no rear camera, and no autofocus", () => {
+  expect(manifest["uses-feature"].map(({ $ }) => $)).toEqual([
+    { "android:name": "android.hardware.camera", "android:required": "false" },
+    { "android:name": "android.hardware.camera.autofocus", "android:required": "false" },
   ]);
 });
 
@@ -49,32 +78,28 @@ test("no hosted service or outside link is configured", () => {
 });
 
 test("Android's database may grow past its default of 6 MB", () => {
-  expect(databaseCapMB).toBe(256);
+  expect(generated("android/gradle.properties")).toMatch(/^AsyncStorage_db_size_in_MB=256$/m);
 });
 
-test("letters are in both platforms' backups; Android's cloud takes thumbnails, and no whole picture", async () => {
+test("letters are in both platforms' backups; Android's cloud takes thumbnails, and no whole picture", () => {
   expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
   const application = manifest.application[0].$;
   expect(application["android:allowBackup"]).toBe("true");
 
-  const platformProjectRoot = mkdtempSync(join(tmpdir(), "android-"));
-  await withAndroidLetterStorage({}).mods.android.dangerous({
-    modRequest: { platformProjectRoot },
-  });
-  const [older, newer] = ["android:fullBackupContent", "android:dataExtractionRules"].map(
-    (attribute) =>
-      readFileSync(
-        join(platformProjectRoot, "app/src/main/res", `${application[attribute].slice(1)}.xml`),
-        "utf8",
-      ),
+  const rules = (attribute, folder) =>
+    generated(`${ANDROID}/res/${application[attribute].replace("@xml", folder)}.xml`);
+  const android7 = rules("android:fullBackupContent", "xml");
+  const android9 = rules("android:fullBackupContent", "xml-v28");
+  const android12 = rules("android:dataExtractionRules", "xml");
+  expect(android9).toMatch(
+    /domain="database".*path="pictures" requireFlags="deviceToDeviceTransfer"/,
   );
-  rmSync(platformProjectRoot, { recursive: true });
-  expect(older).toMatch(/domain="database".*path="pictures" requireFlags="deviceToDeviceTransfer"/);
   const cloud =
     '<include domain="database" path="." /><include domain="file" path="thumbnail-backup" />';
-  expect(older).toContain(cloud);
-  expect(newer).toContain(`<cloud-backup>${cloud}</cloud-backup>`);
-  expect(newer).toMatch(/<device-transfer>.*domain="database".*path="pictures"/);
+  expect(android7).toContain(`<full-backup-content>${cloud}</full-backup-content>`);
+  expect(android9).toContain(cloud);
+  expect(android12).toContain(`<cloud-backup>${cloud}</cloud-backup>`);
+  expect(android12).toMatch(/<device-transfer>.*domain="database".*path="pictures"/);
 });
 
 test("iOS's storage is patched to keep a key whose file could not be read", () => {
