@@ -1,4 +1,4 @@
-/** Cuts the text and icon fonts down to what the app shows. */
+/** Writes the text fonts, and cuts the icon font down to what the app shows. */
 import { readFileSync, writeFileSync } from "node:fs";
 import subsetFont from "subset-font";
 
@@ -15,16 +15,8 @@ const ICONS = `
   .trim()
   .split(/\s+/);
 
-// Latin with its accents, and punctuation. Other scripts use the device's own font.
-const TEXT_RANGES = [
-  [0x20, 0x17f],
-  [0x218, 0x21b],
-  [0x300, 0x328],
-  [0x1ea0, 0x1ef9],
-  [0x1a0, 0x1b0],
-  [0x2010, 0x2026],
-  [0x20ac, 0x20ac],
-] as const;
+// A name with one letter from the device's own font looks patched, so all of Nunito's are kept.
+const EVERY_CHARACTER = Array.from({ length: 0xffff }, (_, codePoint) => codePoint);
 
 const fromPackage = (file: string) => readFileSync(require.resolve(file));
 
@@ -36,12 +28,9 @@ async function writeSubset(source: string, name: string, codePoints: number[]) {
 }
 
 async function main() {
-  const letters = TEXT_RANGES.flatMap(([first, last]) =>
-    Array.from({ length: last - first + 1 }, (_, step) => first + step),
-  );
   for (const weight of ["600SemiBold", "800ExtraBold"]) {
     const source = `@expo-google-fonts/nunito/${weight}/Nunito_${weight}.ttf`;
-    await writeSubset(source, `Nunito-${weight.slice(3)}`, letters);
+    await writeSubset(source, `Nunito-${weight.slice(3)}`, EVERY_CHARACTER);
   }
 
   const table = fromPackage("@mdi/font/scss/_variables.scss").toString();

@@ -18,6 +18,12 @@ const RUN_ON_ADDRESS = /(?<=[a-z\d,;])(?<!%..)(?=https?:\/\/)/gi;
 // Chinese, Japanese and Arabic share texts put no space between an address and their punctuation.
 const PUNCTUATION = /[，。．｡！？、､；：～…،؛؟۔।॥]/;
 const EMOJI = /[©®‼⁉™\u2190-\u2bff\ud83c-\ud83e\ufe0f]/;
+// Shops make a page's address from its product's name, with these signs in it.
+const BRAND_SIGN = /[©®™]/;
+// Arrows, sums, stars and hearts are as likely in such a name as around an address.
+const SYMBOL_IN_A_NAME = /^[\u2190-\u22ff\u2460-\u25fc★☆\u2660-\u266f]+\w/;
+// After any other mark, only words joined as in an address show that the name goes on.
+const MORE_OF_A_NAME = /^[^\s\w\u00c0-\u1fff\u3000-\ud7ff\uff00-\uffef]+[a-z\d]*[-_+%]\w/i;
 const SPACE_OR_QUOTE = /[\s<>"`“”„«»‹›•\u202c\u2069]/;
 const OPENERS = "([{（［「『【《〈〔";
 const CLOSERS = ")]}）］」』】》〉〕";
@@ -35,12 +41,16 @@ const isBoundary = (character: string) =>
 function addressAt(text: string, start: number) {
   const awaited: string[] = [];
   let end = start;
+  let isPastHost = false;
   for (let at = start; at < text.length; at += 1) {
     const character = text.charAt(at);
     const closer = CLOSERS[OPENERS.indexOf(character)];
     // Wide brackets belong to an address only among wide letters, or at the start of a part.
     const opensWords = closer && !isAscii(character) && /[a-z\d]/i.test(text.charAt(at - 1));
-    if (isBoundary(character) || opensWords) break;
+    const sign = character === "\ufe0f" ? text.charAt(at - 1) : character;
+    const isInName = isPastHost && BRAND_SIGN.test(sign);
+    if ((isBoundary(character) && !isInName) || opensWords) break;
+    isPastHost ||= "/?#".includes(character) && !":/".includes(text.charAt(at - 1));
     if (closer) awaited.push(closer);
     else if (character === awaited.at(-1)) awaited.pop();
     else if (CLOSERS.includes(character)) {
@@ -54,8 +64,9 @@ function addressAt(text: string, start: number) {
 
 function mayGoOn(address: string, before: string, after: string) {
   // The rest of its line, or the next line when it was wrapped, up to any other address.
-  const rest = /^\n?.*/.exec(after)?.[0].split(ADDRESS_START)[0] ?? "";
+  const rest = /^\n?.*/.exec(after)?.[0].split(ADDRESS_START, 1)[0] ?? "";
   if (PAGE_OR_QUERY.test(rest) || NEXT_WORD_HAS_PATH.test(rest)) return true;
+  if (SYMBOL_IN_A_NAME.test(rest) || MORE_OF_A_NAME.test(rest)) return true;
   if (address.endsWith("=") && EMOJI.test(rest.charAt(0))) return true;
   // Among letters of its own script, punctuation is as likely part of a page's name.
   const last = address.slice(-1);
@@ -74,6 +85,15 @@ function foundAt(text: string, start: number): FoundAddress {
   return { address, mayGoOn: mayGoOn(address, text.slice(0, start), after) };
 }
 
+/** One copy of what was pasted several times over, with nothing between. */
+export function pastedOnce(text: string) {
+  for (let length = 1; length <= text.length / 2; length += 1) {
+    if (text.length % length === 0 && text.startsWith(text.slice(length)))
+      return text.slice(0, length);
+  }
+  return text;
+}
+
 /** The addresses that announce themselves with http://, https:// or www. Stops at a second one. */
 export function announcedAddresses(pasted: string) {
   const text = pasted.replace(RUN_ON_ADDRESS, " ");
@@ -81,9 +101,10 @@ export function announcedAddresses(pasted: string) {
   let readTo = 0;
   for (const { index } of text.matchAll(ADDRESS_START)) {
     if (index < readTo) continue;
-    const next = foundAt(text, index);
-    readTo = index + next.address.length;
-    if (next.address !== found[0]?.address) found.push(next);
+    const address = addressAt(text, index);
+    readTo = index + address.length;
+    // `foundAt` reads the whole text, so a repeat must not call it.
+    if (address !== found[0]?.address) found.push(foundAt(text, index));
     if (found.length > 1) break;
   }
   return found;

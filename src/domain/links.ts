@@ -1,4 +1,4 @@
-import { announcedAddresses, bareAddress } from "./addressFinding";
+import { announcedAddresses, bareAddress, pastedOnce } from "./addressFinding";
 import { TEXT_LIMITS } from "./limits";
 import { Refusal } from "./refusal";
 import {
@@ -29,10 +29,11 @@ const OTHER_SCHEME =
   /^\W{0,9}(?:(?:javascript|vbscript|data|file|blob|mailto|tel|sms|intent|view-source):\S|(?!https?:)[a-z][a-z\d+.-]{0,30}:\/\/)/i;
 // "www.shop" is what is left when a keyboard puts a space after the next dot.
 const WHOLE_HOST = /^(?!www\.[^.]*\.?$).*[^.]\.[^.]/;
+// Keyboards and messengers add it to ® and ™. The shop's own address has none.
+const EMOJI_STYLE = /\ufe0f/g;
 
 function addressesIn(pasted: string) {
-  const firstHalf = pasted.slice(0, pasted.length / 2);
-  const text = pasted === firstHalf + firstHalf ? firstHalf : pasted;
+  const text = pastedOnce(pasted);
   const announced = announcedAddresses(text);
   const bare = bareAddress(text);
   // "shop.example/go?to=https://…" is one address, and "Shop.example/Toys: https://…" the second.
@@ -67,7 +68,7 @@ export function readLink(typed: string): LinkReading {
   if (withoutExcessAccents(address) !== address) return refused(PROBLEMS.notALink);
   if (HIDDEN.test(address)) return refused(PROBLEMS.control);
 
-  const url = parse(address);
+  const url = parse(address.replace(EMOJI_STYLE, ""));
   if (url?.username || url?.password) return refused(PROBLEMS.userName);
   if (!url || !WHOLE_HOST.test(url.hostname)) return refused(PROBLEMS.notALink);
   if (mayGoOn) return refused(PROBLEMS.unclear);

@@ -76,6 +76,20 @@ test("share text pasted as the title fills in the link", async ({ app }) => {
   await expect(app.field("Link")).toHaveValue("https://shop.example/bike");
 });
 
+test("a shop's long name for a product is saved as a short title and a note", async ({ app }) => {
+  const title = "LEGO Harry Potter Hogwarts Castle and Grounds 76419 Building";
+  const name = `${title} Set, Gift Idea for Young Fans`;
+  await app.open([{ nickname: "Pip" }]);
+  await app.postbox("Pip");
+  await app.tap("Add a wish");
+  await paste(app.field("Title"), `${name} https://shop.example/lego®-castle`);
+  await expect(app.field("Note")).toHaveValue(name);
+  await app.tap("Save");
+  await expect
+    .poll(() => app.records("wishes:"))
+    .toMatchObject([[{ title, note: name, link: "https://shop.example/lego%C2%AE-castle" }]]);
+});
+
 /** `parts` of a line of text, in the order in which they are drawn from left to right. */
 const leftToRight = (line: Locator, parts: string[]) =>
   line.evaluate((element, wanted) => {
@@ -115,5 +129,24 @@ for (const [nickname, drawn] of [
         expect(await leftToRight(page.locator("p"), order)).toEqual(order);
       }
     }
+  });
+}
+
+for (const nickname of ["Əli", "Kaʻiulani", "Oʼtkir", "Nguyễn", "Ḥasan", "Мила"]) {
+  test(`${nickname} is drawn in one typeface, in both weights`, async ({ app, page }) => {
+    const devTools = await page.context().newCDPSession(page);
+    const typefacesOf = async (text: Locator) => {
+      await text.evaluate((element) => Object.assign(window, { measured: element }));
+      await devTools.send("DOM.getDocument");
+      await devTools.send("CSS.enable");
+      const { result } = await devTools.send("Runtime.evaluate", { expression: "measured" });
+      const node = await devTools.send("DOM.requestNode", { objectId: result.objectId });
+      const { fonts } = await devTools.send("CSS.getPlatformFontsForNode", node);
+      return fonts.map(({ postScriptName }) => postScriptName);
+    };
+    await app.open([{ nickname }]);
+    await expect.poll(() => typefacesOf(app.text(nickname))).toEqual(["Nunito-ExtraBold"]);
+    await app.postbox(nickname);
+    await expect.poll(() => typefacesOf(app.text(/'s postbox$/))).toEqual(["Nunito-SemiBold"]);
   });
 }
