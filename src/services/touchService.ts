@@ -15,6 +15,8 @@ type Tap = TouchMoment & { pressed?: "once" | "repeatable" };
 
 /** `follows` is the first tap, if this touch is a second. */
 let touch: (Spot & { follows?: Tap }) | undefined;
+/** Still down, if a thumb has landed in the middle of a tap. */
+let touchBefore: typeof touch;
 let lastTap: Tap | undefined;
 
 const isNear = (one: Spot, other: Spot) =>
@@ -23,6 +25,7 @@ const isNear = (one: Spot, other: Spot) =>
 export function noteTouch({ pageX, pageY, timeStamp }: TouchMoment) {
   const spot = { pageX, pageY };
   const pause = lastTap && isNear(spot, lastTap) ? timeStamp - lastTap.timeStamp : Infinity;
+  touchBefore = touch;
   touch = { ...spot, follows: pause >= 0 && pause < DOUBLE_TAP_MS ? lastTap : undefined };
 }
 
@@ -34,16 +37,16 @@ export function noteLift(lift: TouchMoment) {
 /** Whether a drag or the keyboard is being started by the touch after a press. It answers once. */
 export function takeSecondTouch() {
   const isSecond = touch?.follows?.pressed !== undefined;
-  if (isSecond) touch = undefined;
+  if (isSecond) touch = touchBefore = undefined;
   return isSecond;
 }
 
 /** `repeats` is for a control that people mean to press again and again. */
 export function countsAsPress(press: TouchMoment | undefined, repeats = false) {
-  const behindIt = touch;
-  touch = undefined;
+  const behindIt = [touch, touchBefore].find((down) => down && press && isNear(press, down));
+  touch = touchBefore = undefined;
   // A screen reader or a keyboard presses without a touch, and is never held back.
-  if (!press || !behindIt || !isNear(press, behindIt)) return true;
+  if (!press || !behindIt) return true;
   const counts = !behindIt.follows || (repeats && behindIt.follows.pressed === "repeatable");
   lastTap = { ...press, pressed: repeats && counts ? "repeatable" : "once" };
   return counts;

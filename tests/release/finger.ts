@@ -1,17 +1,29 @@
 /** The events that a finger causes, at the place on the screen of what it touches. */
 import { FRAME_MS } from "./native/engine";
 import { PAN, panAround } from "./native/gestureHandler";
+import { isAndroid } from "../jest/fakes/phone";
 
 const POINTS_A_FRAME = 12;
 
-function touchOn(tree, view) {
+/** One finger. Returns the way to send each of its events. */
+export function touchOn(tree, view) {
   const { x, y, width, height } = tree.frameOf(view);
   const [locationX, locationY] = [width / 2, height / 2];
   const place = { locationX, locationY, pageX: x + locationX, pageY: y + locationY };
+  const { fingers } = tree;
+  let identifier = 0;
+  let target = view;
   return (event) => {
-    const touch = { ...place, identifier: 0, target: view.tag, timestamp: tree.loop.uptime };
-    const touches = event === "topTouchStart" ? [touch] : [];
-    tree.send(view, event, { ...touch, touches, changedTouches: [touch] }, true);
+    if (event === "topTouchStart") {
+      while (fingers.has(identifier)) identifier += 1;
+      // Android sends later fingers to the first finger's view.
+      if (isAndroid) target = [...fingers.values()][0]?.target ?? view;
+    }
+    const touch = { ...place, identifier, target: target.tag, timestamp: tree.loop.uptime };
+    if (event === "topTouchEnd" || event === "topTouchCancel") fingers.delete(identifier);
+    else fingers.set(identifier, { target, touch });
+    const touches = [...fingers.values()].map((finger) => finger.touch);
+    tree.send(target, event, { ...touch, touches, changedTouches: [touch] }, true);
   };
 }
 

@@ -38,3 +38,9 @@ export const matches = (text, wanted) =>
   text !== undefined && (wanted instanceof RegExp ? wanted.test(text) : text === wanted);
 
 export const textsIn = (nodes) => nodes.filter(({ name }) => name === "RCTText").map(textOf);
+
+/** What Android may say of its own accord, on top of what the app announces. */
+export const liveRegions = (tree) =>
+  shownNodes(tree)
+    .filter(({ props }) => (props.accessibilityLiveRegion ?? "none") !== "none")
+    .map(textOf);

@@ -81,6 +81,8 @@ export function FormField(props: Props) {
         maxLength={cutOffFor(room)}
         onChangeText={(text) => admits(text) && onChangeText(text)}
         aria-label={label}
+        // Or, on iOS, a thumb resting on the field would hold up every tap.
+        rejectResponderTermination={false}
         placeholderTextColor={palette.muted}
         onFocus={(event) => {
           if (takeSecondTouch()) return typing.current?.blur();

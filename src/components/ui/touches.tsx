@@ -3,20 +3,21 @@ import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 
 import { countsAsPress, noteLift, noteTouch } from "@/src/services/touchService";
 
-const momentOf = ({ nativeEvent: { pageX, pageY }, timeStamp }: GestureResponderEvent) => ({
-  pageX,
-  pageY,
-  timeStamp,
-});
+// On a phone `timeStamp` is when JavaScript heard of the touch. A browser's click has no other.
+const timeOf = (event: GestureResponderEvent) => event.nativeEvent.timestamp ?? event.timeStamp;
+
+function momentOf(event: GestureResponderEvent, { pageX, pageY } = event.nativeEvent) {
+  return { pageX, pageY, timeStamp: timeOf(event) };
+}
 
 function watch(event: GestureResponderEvent) {
   noteTouch(momentOf(event));
   return false;
 }
 
-function watchLift({ nativeEvent: { changedTouches }, timeStamp }: GestureResponderEvent) {
-  const [finger] = Array.from(changedTouches);
-  if (finger) noteLift({ pageX: finger.pageX, pageY: finger.pageY, timeStamp });
+function watchLift(event: GestureResponderEvent) {
+  const [finger] = Array.from(event.nativeEvent.changedTouches);
+  if (finger) noteLift(momentOf(event, finger));
 }
 
 /** Sees each touch begin, before the control under it does. Every window needs one. */

@@ -30,6 +30,13 @@ test("a control that repeats counts each tap, but not one that made it appear", 
   expect([tap({ after: 900 }), tap({ after: 80, repeats })]).toEqual([true, false]);
 });
 
+test("a thumb that lands during the first touch does not let the second through", () => {
+  noteTouch({ pageX: 100, pageY: 200, timeStamp });
+  noteTouch({ pageX: 5, pageY: 600, timeStamp });
+  const first = countsAsPress({ pageX: 100, pageY: 200, timeStamp });
+  expect([first, tap({ after: 150 })]).toEqual([true, false]);
+});
+
 test("a screen reader's press has no touch, and is never held back", () => {
   tap();
   noteTouch({ pageX: 100, pageY: 200, timeStamp: timeStamp + 80 });

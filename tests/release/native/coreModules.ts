@@ -50,11 +50,12 @@ function animated(loop) {
 }
 
 export function coreModules(device) {
-  const { engine, loop, tree } = device;
+  const { engine, loop, tree, announced } = device;
   const boundary = boundaryOf(engine, loop);
   const emit = (event, payload) =>
     loop.post(() => engine.__rctDeviceEventEmitter.emit(event, payload));
   const answersNo = (answer) => loop.post(() => answer(false));
+  const announce = (words) => void announced.push(words);
   const display = { ...SCREEN, scale: 3, fontScale: 1 };
   const reactNativeVersion = { major: 0, minor: 88, patch: 2, prerelease: null };
 
@@ -114,7 +115,8 @@ export function coreModules(device) {
       isTouchExplorationEnabled: answersNo,
       getCurrentReduceMotionState: answersNo,
       getCurrentVoiceOverState: answersNo,
-      ...ignoring("announceForAccessibility announceForAccessibilityWithOptions"),
+      announceForAccessibility: announce,
+      ...(!isAndroid && { announceForAccessibilityWithOptions: announce }),
     }),
     ImageLoader: () => ({}),
     [isAndroid ? "NativeAnimatedModule" : "NativeAnimatedTurboModule"]: () => animated(loop),

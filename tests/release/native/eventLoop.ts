@@ -15,16 +15,25 @@ export class EventLoop {
   lastId = 0;
   /** Of the phone, in ms. At 0, a scroll view would believe that it had just been flung. */
   uptime = 60_000;
+  busyUntil = 0;
   faults = [];
   /** Processor time in ms: of React's thread, of worklets, and of the stand-in itself. */
   spent = { js: 0, ui: 0, native: 0 };
   afterTask = () => undefined;
 
   post(run, delay = 0, thread = "js", id = (this.lastId += 1)) {
-    const at = this.uptime + Math.max(0, Math.ceil(delay) || 0);
+    const due = this.uptime + Math.max(0, Math.ceil(delay) || 0);
+    const at = thread === "js" ? Math.max(due, this.busyUntil) : due;
     const place = this.tasks.findLastIndex((task) => task.at <= at) + 1;
     this.tasks.splice(place, 0, { id, at, run, thread });
     return id;
+  }
+
+  /** JavaScript hears nothing for this long, as in a slow draw. The device goes on. */
+  keepBusy(ms) {
+    this.busyUntil = this.uptime + ms;
+    for (const { id, at, run, thread } of this.tasks.splice(0))
+      this.post(run, at - this.uptime, thread, id);
   }
 
   cancel(id) {

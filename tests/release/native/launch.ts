@@ -32,7 +32,7 @@ export function launch(bundle, tolerated = []) {
   const loop = (running = new EventLoop());
   const engine = newEngine(loop);
   const tree = new ViewTree(loop);
-  const device = { engine, loop, tree };
+  const device = { engine, loop, tree, announced: [] };
   installTimers(engine, loop);
   runNativeViews(tree, tolerated);
   Object.assign(engine, {

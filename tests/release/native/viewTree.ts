@@ -18,6 +18,8 @@ export class ViewTree {
   views = new Map();
   /** The decoded pictures that a view can be given, by their id less one. */
   sharedImages = [];
+  /** Those on the screen now, by their identifier. */
+  fingers = new Map();
   commits = 0;
   laidOutRoot = null;
   priority = DEFAULT;
