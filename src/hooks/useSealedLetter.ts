@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { openKeptLetter, openSealedLetter } from "@/src/store/actions/sealedLetterActions";
 import { useFamily } from "@/src/store/familyStore";
 import { useIsParentMode } from "@/src/store/parentGate";
+import { useIsUnreadable } from "@/src/store/persistence/storedRecords";
 import { attempt } from "@/src/store/ui/toastStore";
 
 import { useIsSealOnDisk, useKeptLetterKey } from "./useLetters";
@@ -29,4 +30,12 @@ export function useKeptLetter(postboxId: string) {
   }, [letterKey]);
   if (letterKey === undefined) return null;
   return letter && { letterKey, letter };
+}
+
+/** For when `useKeptLetter` gives null: true if no later try can read the letter. */
+export function useIsKeptLetterDamaged(postboxId: string) {
+  const letterKey = useKeptLetterKey(postboxId);
+  const mayReadLater = useIsUnreadable(letterKey ?? "");
+  const hasNoLetter = useFamily(({ letters }) => !letterKey || letters[letterKey] === null);
+  return useIsSealOnDisk(postboxId) && hasNoLetter && !mayReadLater;
 }

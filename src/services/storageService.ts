@@ -49,6 +49,15 @@ export async function removeStored(keys: string[]) {
   for (const key of keys) keysInFiles.delete(key);
 }
 
+/** iOS answers with no error for a listed key whose file has gone. No later read can do better. */
+export async function hasLostItsValue(key: string) {
+  try {
+    return (await readStored(key)) === null && (await listStoredKeys()).includes(key);
+  } catch {
+    return false;
+  }
+}
+
 export async function listStoredKeys() {
   const keys = await AsyncStorage.getAllKeys();
   return keys.filter((key) => key.startsWith(PREFIX)).map((key) => key.slice(PREFIX.length));

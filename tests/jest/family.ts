@@ -150,11 +150,15 @@ export async function everythingVisible() {
 }
 
 export function filesReferredToBy({ postboxes }) {
-  const pictures = postboxes.flatMap(({ photoPath, wishes, letters }) => [
+  const pictures = postboxes.flatMap(({ id, photoPath, earlierStamp, wishes, letters }) => [
     photoPath,
-    ...[...wishes, ...letters.flatMap(({ wishSnapshot }) => wishSnapshot)].map(
-      ({ picturePath }) => picturePath,
-    ),
+    earlierStamp?.photoPath,
+    ...letters.map(({ stamp }) => stamp?.photoPath),
+    ...[
+      ...wishes,
+      ...storedRecords(`earlyStart:${id}`).flatMap((kept) => kept.wishes),
+      ...letters.flatMap(({ wishSnapshot }) => wishSnapshot),
+    ].map(({ picturePath }) => picturePath),
   ]);
   return [...new Set(pictures)]
     .filter((name) => name?.endsWith(".webp"))

@@ -1,7 +1,6 @@
 import { ChildPage } from "@/src/components/ChildPage";
 import { OnceSeen } from "@/src/components/OnceSeen";
 import { SealedNotice } from "@/src/components/SealedNotice";
-import { Notice } from "@/src/components/ui/Notice";
 import type { Postbox } from "@/src/domain/records";
 import { useIsDraftUnreadable, useIsSealOnDisk } from "@/src/hooks/useLetters";
 import { usePostboxPart } from "@/src/hooks/usePostbox";
@@ -9,6 +8,7 @@ import { useKeptLetter } from "@/src/hooks/useSealedLetter";
 
 import { Keepsake, sheetOfDraft } from "./components/keepsake/Keepsake";
 import { LETTER_PAGE, LetterEditor } from "./components/LetterEditor";
+import { UnreadableLetter } from "./components/UnreadableLetter";
 
 type Props = { postbox: Postbox };
 
@@ -64,7 +64,7 @@ function UnsavedLetter({ postbox }: Props) {
 function Unreadable({ postbox }: Props) {
   return (
     <ChildPage {...LETTER_PAGE} postbox={postbox}>
-      <Notice message="Your letter could not be read just now. Go back and open your postbox again." />
+      <UnreadableLetter postboxId={postbox.id} />
     </ChildPage>
   );
 }

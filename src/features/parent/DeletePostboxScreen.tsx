@@ -8,14 +8,16 @@ import { Notice } from "@/src/components/ui/Notice";
 import { inSentence, isSameNickname } from "@/src/domain/text";
 import { usePostbox } from "@/src/hooks/usePostbox";
 import { useSingleAction } from "@/src/hooks/useSingleAction";
-import { deletePostbox } from "@/src/store/actions/postboxDeletion";
+import { deletePostbox, type DeletionResult } from "@/src/store/actions/postboxDeletion";
 import { showToast } from "@/src/store/ui/toastStore";
 
-const WHEN_LEFT = {
-  nothing: "Postbox deleted",
-  nickname: "Postbox deleted. Its nickname is erased as soon as the app can save again.",
-  pictures: "Postbox deleted. A picture could not be removed yet, so the app will try again.",
-  records: "The postbox is not fully deleted yet. The app will try again.",
+const MESSAGES: Record<DeletionResult, string> = {
+  deleted: "Postbox deleted",
+  nicknameLeft: "Postbox deleted. Its nickname is erased as soon as the app can save again.",
+  picturesLeft: "Postbox deleted. A picture could not be removed yet, so the app will try again.",
+  picturesMayBeLeft:
+    "Postbox deleted. Some of its pictures may be left until the app can tell them from another postbox's.",
+  recordsLeft: "The postbox is not fully deleted yet. The app will try again.",
 };
 
 export function DeletePostboxScreen({ route }: StaticScreenProps<{ postboxId: string }>) {
@@ -27,10 +29,10 @@ export function DeletePostboxScreen({ route }: StaticScreenProps<{ postboxId: st
   if (nickname === undefined) return null;
 
   const remove = async () => {
-    const left = await deletePostbox(postboxId, typed);
-    if (!left) return;
+    const result = await deletePostbox(postboxId, typed);
+    if (!result) return;
     navigation.dispatch(StackActions.popTo("ParentDashboard"));
-    showToast(WHEN_LEFT[left]);
+    showToast(MESSAGES[result]);
   };
 
   return (

@@ -1,11 +1,12 @@
-/** Delete All Data. The version key goes last: found alone, it says that pictures may be left. */
+/** Delete All Data. One key goes last: found alone, it says that pictures may be left. */
 import { seasonAt } from "@/src/domain/christmasDates";
 import { now } from "@/src/services/clockService";
 
 import { freshSettings, useFamily } from "../familyStore";
 import { askParentAgain, lockParentMode } from "../parentGate";
 import { rescheduleReminders } from "./reminderActions";
-import { SETTINGS_KEY, VERSION_KEY } from "../persistence/storageKeys";
+import { deleteRecords } from "../persistence/recordDeletion";
+import { ERASED_LAST, SETTINGS_KEY } from "../persistence/storageKeys";
 import * as records from "../persistence/storedRecords";
 import {
   discardPictures,
@@ -18,7 +19,6 @@ import { tidyScratchFiles } from "../pictures/pictureJobs";
 import { showToast } from "../ui/toastStore";
 
 function forgetFamily() {
-  records.resetStoredKeys(records.storedKeys());
   forgetPictures();
   useFamily.setState({
     ...useFamily.getInitialState(),
@@ -28,27 +28,31 @@ function forgetFamily() {
   lockParentMode();
 }
 
-async function closeErasure() {
+async function removeLastKey() {
   const isSetUpAgain = records.isStored(SETTINGS_KEY);
-  if (!hasUndeletedPictures() && !isSetUpAgain) await records.saveRecords({ [VERSION_KEY]: null });
+  if (hasUndeletedPictures() || isSetUpAgain) return;
+  // As one change, they would need room for a journal.
+  await Promise.all([...ERASED_LAST].reverse().map((key) => records.saveRecords({ [key]: null })));
 }
 
-/** For a launch that finds the version key alone. */
+/** For a launch that finds that key alone. */
 export async function finishErasing() {
+  records.resetStoredKeys([]);
   await discardPictures(await storedPictures());
-  await closeErasure();
+  await removeLastKey();
 }
 
 export async function deleteAllData() {
   if (!(await askParentAgain("Delete all data"))) return false;
   abandonImport();
-  const haveRecordsGone = await records.deleteRecords({
-    isToDelete: (key) => key !== VERSION_KEY,
+  const haveRecordsGone = await deleteRecords({
+    isToDelete: () => true,
+    leavesOneOf: ERASED_LAST,
     deletePictures: await storedPictures(),
     onCertain: forgetFamily,
   });
   tidyScratchFiles();
-  await Promise.all([closeErasure(), rescheduleReminders()]);
+  await Promise.all([removeLastKey(), rescheduleReminders()]);
   if (!haveRecordsGone || hasUndeletedPictures()) {
     showToast("Not everything could be deleted yet. The app will try again.");
   }

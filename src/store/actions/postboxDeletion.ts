@@ -3,21 +3,31 @@
  * with the postbox's own. While that key is missing, a listed postbox with no keys is a deleted one.
  */
 import { SCHEMA_VERSION } from "@/src/domain/limits";
+import { picturesMentionedIn } from "@/src/domain/pictureNames";
 import type { Postbox } from "@/src/domain/records";
 import { Refusal } from "@/src/domain/refusal";
 import { inSentence, isSameNickname } from "@/src/domain/text";
 
 import { existingPostbox, useFamily } from "../familyStore";
 import { askParentAgain } from "../parentGate";
+import { deleteRecords } from "../persistence/recordDeletion";
 import * as keys from "../persistence/storageKeys";
 import * as records from "../persistence/storedRecords";
 import { hasUndeletedPictures } from "../persistence/unwantedPictures";
 import { useWaitingChanges } from "../persistence/waitingChanges";
 import { closeBatch } from "../pictures/photoBatchStore";
-import { picturesOwnedBy, sweepPictures } from "../pictures/pictureCleanup";
+import {
+  hasPicturesOfUnknownOwner,
+  picturesReleasedBy,
+  sweepPictures,
+} from "../pictures/pictureCleanup";
+import { keysWithPictures, picturesUsedBy } from "../pictures/picturesInUse";
+
+export type DeletionResult =
+  "deleted" | "nicknameLeft" | "picturesLeft" | "picturesMayBeLeft" | "recordsLeft";
 
 /** Saves the list without the deleted postboxes, and only then puts the version key back. */
-export function closeDeletion(postboxes: Postbox[]) {
+export function saveListAfterDeletion(postboxes: Postbox[]) {
   void records.saveRecords({ [keys.POSTBOXES_KEY]: postboxes });
   void records.saveRecords({ [keys.VERSION_KEY]: SCHEMA_VERSION });
 }
@@ -33,7 +43,7 @@ function forgetPostbox(postboxId: string) {
   const family = useFamily.getState();
   const postboxes = family.postboxes.filter(({ id }) => id !== postboxId);
   const isOthers = (letter: keys.LetterEntry) => letter.postboxId !== postboxId;
-  closeDeletion(postboxes);
+  saveListAfterDeletion(postboxes);
   useFamily.setState({
     postboxes,
     contents: without(family.contents, (id) => id === postboxId),
@@ -45,8 +55,29 @@ function forgetPostbox(postboxId: string) {
   });
 }
 
-/** Resolves to false if the parent backed out, and otherwise to what is left of the postbox. */
-export async function deletePostbox(postboxId: string, typedNickname: string) {
+async function picturesOf(postboxId: string) {
+  // What was kept for its damaged records may be another child's.
+  const isOwn = (key: string) => keys.ownerOf(key) === postboxId && !keys.isKeptFor(key);
+  const stored = await picturesUsedBy(keysWithPictures().filter(isOwn));
+  const { contents, interruptedWish, interruptedPostbox } = useFamily.getState();
+  const inMemory = [
+    existingPostbox(postboxId),
+    [interruptedWish, interruptedPostbox].filter((form) => form?.postboxId === postboxId),
+    picturesReleasedBy(postboxId),
+    stored.areAllKnown ? [] : contents[postboxId]?.wishes,
+  ];
+  const pictures = new Set([...stored.mentioned, ...picturesMentionedIn(JSON.stringify(inMemory))]);
+  return { pictures: [...pictures], areAllKnown: stored.areAllKnown };
+}
+
+const protectsPictures = (key: string) =>
+  keys.canMentionPictures(key) && (keys.isSetAside(key) || keys.isKeptFor(key));
+
+/** Resolves to false if the parent backed out. */
+export async function deletePostbox(
+  postboxId: string,
+  typedNickname: string,
+): Promise<DeletionResult | false> {
   const { nickname } = existingPostbox(postboxId);
   if (!isSameNickname(nickname, typedNickname)) {
     throw new Refusal(`Type ${inSentence(nickname)} to delete this postbox.`);
@@ -57,16 +88,18 @@ export async function deletePostbox(postboxId: string, typedNickname: string) {
 
   const isToDelete = (key: string) =>
     key === keys.VERSION_KEY || keys.ownerOf(key) === postboxId || couldNameAnyChild(key);
-  const { pictures, areAllKnown } = await picturesOwnedBy(existingPostbox(postboxId));
-  const wasDamaged = !areAllKnown || records.storedKeys().filter(keys.isSetAside).some(isToDelete);
-  const haveRecordsGone = await records.deleteRecords({
+  const { pictures, areAllKnown } = await picturesOf(postboxId);
+  const wasDamaged = !areAllKnown || records.storedKeys().filter(protectsPictures).some(isToDelete);
+  const haveRecordsGone = await deleteRecords({
     isToDelete,
     deletePictures: pictures,
     onCertain: () => forgetPostbox(postboxId),
   });
-  // What its damaged or unreadable records mentioned is a stray now.
+  // The pictures of its damaged or unreadable records are among those that no record mentions.
   if (wasDamaged) await sweepPictures();
-  if (!haveRecordsGone) return "records";
-  if (hasUndeletedPictures()) return "pictures";
-  return useWaitingChanges.getState().isStuck ? "nickname" : "nothing";
+  if (!haveRecordsGone) return "recordsLeft";
+  if (hasUndeletedPictures()) return "picturesLeft";
+  if (wasDamaged && (await hasPicturesOfUnknownOwner().catch(() => true)))
+    return "picturesMayBeLeft";
+  return useWaitingChanges.getState().isStuck ? "nicknameLeft" : "deleted";
 }

@@ -5,7 +5,7 @@ import { rescheduleReminders } from "../actions/reminderActions";
 import { enforceParentDeadline } from "../parentGate";
 import { useWaitingChanges } from "../persistence/waitingChanges";
 import { flushWrites } from "../persistence/writeQueue";
-import { deleteReleasedPictures, sweepPictures } from "../pictures/pictureCleanup";
+import { retryPictureCleanup, sweepPictures } from "../pictures/pictureCleanup";
 import { tidyScratchFiles } from "../pictures/pictureJobs";
 import { backUpThumbnails } from "../pictures/thumbnailBackup";
 import { onNewDay, refreshToday, stopWatchingMidnight } from "../todayStore";
@@ -22,7 +22,7 @@ function catchUp() {
   enforceParentDeadline();
   refreshToday();
   void flushWrites();
-  void deleteReleasedPictures();
+  retryPictureCleanup();
   void rescheduleReminders();
 }
 
@@ -34,7 +34,7 @@ export function startHousekeeping() {
   // Left open into 26 December, the app has next year's reminders to set.
   const stopWatchingDays = onNewDay(() => void rescheduleReminders());
   const stopWatchingWrites = useWaitingChanges.subscribe((queue, before) => {
-    if (before.isStuck && !queue.isStuck) void deleteReleasedPictures();
+    if (before.isStuck && !queue.isStuck) retryPictureCleanup();
   });
   return () => {
     clearTimeout(tidying);

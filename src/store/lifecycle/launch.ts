@@ -3,11 +3,11 @@ import { seasonAt } from "@/src/domain/christmasDates";
 import { SCHEMA_VERSION } from "@/src/domain/limits";
 import type { Postbox } from "@/src/domain/records";
 import { now } from "@/src/services/clockService";
-import { listStoredKeys } from "@/src/services/storageService";
+import { hasLostItsValue, listStoredKeys } from "@/src/services/storageService";
 
 import { rebuildLostRecords } from "./rebuildLostRecords";
 import { finishErasing } from "../actions/familyDeletion";
-import { closeDeletion } from "../actions/postboxDeletion";
+import { saveListAfterDeletion } from "../actions/postboxDeletion";
 import { freshSettings, useFamily } from "../familyStore";
 import * as decoding from "../persistence/decoding";
 import * as keys from "../persistence/storageKeys";
@@ -38,6 +38,11 @@ const postboxesWithKeys = () => new Set(records.storedKeys().map(keys.ownerOf));
 async function finishCutOffChange(isSecondTry: boolean) {
   const key = keys.JOURNAL_KEY;
   const text = (await records.readFromDisk(key)) ?? (await records.readFromDisk(key));
+  if (text === null && (await hasLostItsValue(key))) {
+    // Its removal had begun, which is the last step of a change.
+    void records.saveRecords({ [key]: null });
+    return true;
+  }
   if (text === null) {
     if (!isSecondTry) return false;
     // It was never reported as saved, and finishing it on a later day would undo newer changes.
@@ -80,8 +85,9 @@ async function takeInterruptedPostbox(postboxes: Postbox[]) {
 }
 
 async function readFamily() {
-  if (records.storedKeys().every((key) => key === keys.VERSION_KEY)) {
-    if (records.isStored(keys.VERSION_KEY)) await finishErasing().catch(() => undefined);
+  const [first, second] = records.storedKeys();
+  if (!first || (!second && keys.ERASED_LAST.includes(first))) {
+    if (first) await finishErasing().catch(() => undefined);
     return { settings: freshSettings(seasonAt(now())), postboxes: [] };
   }
   const [, settings, listed] = await Promise.all([
@@ -99,7 +105,8 @@ async function readFamily() {
     settings && lost.length === 0
       ? { settings, postboxes: living }
       : await rebuildLostRecords(settings, living, lost);
-  if (isDeleting && !records.isUnreadable(keys.POSTBOXES_KEY)) closeDeletion(family.postboxes);
+  if (isDeleting && !records.isUnreadable(keys.POSTBOXES_KEY))
+    saveListAfterDeletion(family.postboxes);
   return family;
 }
 

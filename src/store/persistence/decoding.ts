@@ -49,3 +49,20 @@ export function decodeLetter(json: unknown): Decoded<SealedLetter> {
     isWhole: wishes.isWhole && log.isWhole,
   };
 }
+
+const decodeItsWishes = (json: unknown) =>
+  decodeWishes(typeof json === "object" && json !== null && "wishes" in json && json.wishes);
+
+/** The records that can refer to a picture, by the first word of their keys. */
+const DECODERS: Record<string, Decoder<unknown>> = {
+  postboxes: decodePostboxes,
+  wishes: decodeWishes,
+  letter: decodeLetter,
+  earlyStart: decodeItsWishes,
+};
+
+/** False if damage may have taken a picture's name out of the text. */
+export function isWholeText(key: string, text: string) {
+  const decoder = DECODERS[key.split(":")[0] ?? key];
+  return !decoder || decodeText(text, decoder).isWhole;
+}

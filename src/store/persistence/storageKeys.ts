@@ -7,6 +7,9 @@ export const JOURNAL_KEY = "journal";
 export const INTERRUPTED_WISH_KEY = "interruptedWish";
 export const INTERRUPTED_POSTBOX_KEY = "interruptedPostbox";
 
+/** Delete All Data removes one of these last. Delete Postbox may have taken the first already. */
+export const ERASED_LAST = [VERSION_KEY, SETTINGS_KEY];
+
 export const wishesKey = (postboxId: string) => `wishes:${postboxId}`;
 export const draftKey = (postboxId: string) => `draft:${postboxId}`;
 export const doorsKey = (postboxId: string) => `doors:${postboxId}`;
@@ -30,8 +33,8 @@ export const setAsideKey = (key: string, copyId: string) => `${SET_ASIDE}${key}:
 export const isSetAside = (key: string) => key.startsWith(SET_ASIDE);
 
 const KEPT_FOR = "keptFor:";
-/** Lists the pictures that the lost part of a set-aside copy could have mentioned. */
-export const keptForKey = (copyKey: string) => copyKey.replace(SET_ASIDE, KEPT_FOR);
+/** Lists the pictures that a damaged record, or its set-aside copy, could have mentioned. */
+export const keptForKey = (key: string) => KEPT_FOR + key.replace(SET_ASIDE, "");
 export const isKeptFor = (key: string) => key.startsWith(KEPT_FOR);
 
 const OWNED = /(?:wishes|draft|doors|letter|earlyStart):([\w-]+)/;
@@ -51,6 +54,11 @@ export type LetterEntry = {
   clockTurns: number;
 };
 
+export const isLetterKey = (key: string) => key.startsWith("letter:");
+
+export const seasonLettersPrefix = (postboxId: string, season: number) =>
+  `letter:${postboxId}:${season}:`;
+
 type LetterName = Pick<LetterEntry, "postboxId" | "season" | "sealedAt"> & { id: string };
 
 /**
@@ -58,7 +66,7 @@ type LetterName = Pick<LetterEntry, "postboxId" | "season" | "sealedAt"> & { id:
  * after `previous`, the postbox's last letter of that season, whatever the clock says.
  */
 export function letterKey({ postboxId, season, sealedAt, id }: LetterName, previous?: LetterEntry) {
-  const key = `letter:${postboxId}:${season}:${Date.parse(sealedAt)}:${id}`;
+  const key = `${seasonLettersPrefix(postboxId, season)}${Date.parse(sealedAt)}:${id}`;
   const clockTurns = previous ? previous.clockTurns + Number(sealedAt <= previous.sealedAt) : 0;
   return clockTurns > 0 ? `${key}:${clockTurns}` : key;
 }

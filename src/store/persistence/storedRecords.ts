@@ -3,12 +3,12 @@ import { create } from "zustand";
 
 import { Refusal } from "@/src/domain/refusal";
 import { newId } from "@/src/services/idService";
-import { readStored } from "@/src/services/storageService";
+import { hasLostItsValue, readStored } from "@/src/services/storageService";
 
 import { decodeText, type Decoder } from "./decoding";
-import { JOURNAL_KEY, setAsideKey } from "./storageKeys";
+import { isLetterKey, JOURNAL_KEY, keptForKey, setAsideKey } from "./storageKeys";
 import { waitingWrites, type Change } from "./waitingChanges";
-import { deleteAhead, queueChange, queueFromJournal, type Deletion } from "./writeQueue";
+import { queueChange, queueFromJournal } from "./writeQueue";
 import { showToast } from "../ui/toastStore";
 
 /** Every key there will be once the waiting writes are done. */
@@ -31,7 +31,6 @@ function markUnreadable(key: string, isIt: boolean) {
 
 export function resetStoredKeys(keys: string[]) {
   stored = new Set(keys);
-  useUnreadableKeys.setState({ keys: [] });
 }
 
 function noteKey(key: string, isThere: boolean) {
@@ -78,13 +77,9 @@ export function saveRecords(records: Record<string, unknown>, onWritten?: () => 
   return commitChange({ writes, deletePictures: [], onWritten });
 }
 
-/** Removes records, their waiting writes and their pictures, on a full disk too. */
-export function deleteRecords(deletion: Deletion) {
-  const onCertain = () => {
-    for (const key of storedKeys().filter(deletion.isToDelete)) noteKey(key, false);
-    deletion.onCertain();
-  };
-  return deleteAhead({ ...deletion, onCertain }, storedKeys);
+/** For a deletion, which does not wait its turn in the queue. */
+export function forgetKeys(isDeleted: (key: string) => boolean) {
+  for (const key of storedKeys().filter(isDeleted)) noteKey(key, false);
 }
 
 /** `null` if the read fails. A listed key that reads as absent has failed too, as on iOS. */
@@ -95,6 +90,10 @@ export async function readLatest(key: string) {
   return waiting.at(-1)?.text ?? (await readFromDisk(key));
 }
 
+/** Whether a letter that gave no text has gone for good. */
+export const isLostLetter = async (key: string) =>
+  isLetterKey(key) && (!isStored(key) || (await hasLostItsValue(key)));
+
 /** What can be read of a record, with nothing repaired or announced. */
 export async function peekRecord<Value>(key: string, decoder: Decoder<Value>) {
   const text = isStored(key) ? await readLatest(key) : null;
@@ -104,12 +103,18 @@ export async function peekRecord<Value>(key: string, decoder: Decoder<Value>) {
 /** Keeps a copy of damaged text. */
 export function setAside(key: string, text: string) {
   void commitChange({ writes: [{ key: setAsideKey(key, newId()), text }], deletePictures: [] });
+  // The copy protects its pictures from here on.
+  if (isStored(keptForKey(key))) void saveRecords({ [keptForKey(key)]: null });
 }
 
 /** `subject` names the record to the family, as the start of a sentence. */
 export async function loadRecord<Value>(key: string, decoder: Decoder<Value>, subject: string) {
   if (!isStored(key)) return null;
   const text = await readLatest(key);
+  if (text === null && (await isLostLetter(key))) {
+    markUnreadable(key, false);
+    return null;
+  }
   // It may have been deleted during the read, and a repair would bring it back.
   return isStored(key) ? recordFrom(key, text, decoder, subject) : null;
 }

@@ -1,87 +1,81 @@
 /** Deletes a picture once nothing on disk, waiting for the disk or in an editor refers to it. */
 import pLimit from "p-limit";
 
-import { isPictureFile, picturesMentionedIn } from "@/src/domain/pictureNames";
-import type { Postbox } from "@/src/domain/records";
+import { isPictureFile } from "@/src/domain/pictureNames";
 
-import { isStorageIntact } from "../persistence/intactStorage";
-import {
-  canMentionPictures,
-  isKeptFor,
-  isSetAside,
-  keptForKey,
-  ownerOf,
-} from "../persistence/storageKeys";
-import {
-  isStored,
-  readFromDisk,
-  readLatest,
-  saveRecords,
-  storedKeys,
-} from "../persistence/storedRecords";
+import { findPictureUse, keysWithPictures } from "./picturesInUse";
+import * as keys from "../persistence/storageKeys";
+import { saveRecords } from "../persistence/storedRecords";
 import {
   discardPictures,
   forgetUndeletedPictures,
   storedPictures,
 } from "../persistence/unwantedPictures";
-import { useWaitingChanges } from "../persistence/waitingChanges";
+import { useWaitingChanges, waitingWrites } from "../persistence/waitingChanges";
 import { flushWrites } from "../persistence/writeQueue";
 
 /** Pictures that an open editor has and no record does yet. */
 const held = new Set<string>();
+const importedSinceLaunch = new Set<string>();
 /** Pictures that lost a reference, each with the postbox to look for others in. */
 const released = new Set<{ picture: string; postboxId: string | null }>();
+
+let isSweepUnfinished = false;
 
 const oneAtATime = pLimit(1);
 
 const notHeld = (pictures: string[]) => pictures.filter((picture) => !held.has(picture));
 
-/** Of `pictures`, those that no key in scope mentions; undefined while that cannot be known. */
-async function unreferenced(pictures: string[], isInScope: (key: string) => boolean) {
+const releasedPictures = () => Array.from(released, ({ picture }) => picture);
+
+/** On a full disk, Delete Postbox's last two writes may be waiting for the room of its pictures. */
+function isOnlyDeletionWaiting() {
+  const waiting = waitingWrites().map(({ key }) => key);
+  return (
+    waiting.includes(keys.VERSION_KEY) &&
+    waiting.every((key) => key === keys.VERSION_KEY || key === keys.POSTBOXES_KEY)
+  );
+}
+
+/** An answer that a relaunch cannot change; undefined while the disk lacks a change. */
+async function findSavedUse(pictures: string[], isInScope: (key: string) => boolean) {
   for (;;) {
-    if (!(await flushWrites())) return undefined;
+    const isSaved = await flushWrites();
+    if (!isSaved && !isOnlyDeletionWaiting()) return undefined;
     const { revision, waiting } = useWaitingChanges.getState();
-    if (waiting.length > 0) continue;
-    const left = new Set(pictures);
-    for (const key of storedKeys().filter((it) => isInScope(it) && canMentionPictures(it))) {
-      const text = left.size > 0 ? await readFromDisk(key) : "";
-      if (text === null) return undefined;
-      for (const picture of picturesMentionedIn(text)) left.delete(picture);
-    }
+    if (isSaved && waiting.length > 0) continue;
+    // The list on disk may still have a photo that was replaced since.
+    if (!isSaved && releasedPictures().some((it) => pictures.includes(it))) return undefined;
+    const use = await findPictureUse(pictures, keysWithPictures().filter(isInScope));
     // A reference may have moved between keys during the reading.
-    if (revision === useWaitingChanges.getState().revision) return notHeld([...left]);
+    if (revision === useWaitingChanges.getState().revision) return use;
   }
+}
+
+async function sweep(): Promise<void> {
+  isSweepUnfinished = true;
+  const use = await findSavedUse(await storedPictures(), () => true);
+  if (!use || use.unreadKeys.length > 0) return;
+  if (use.areAllKnown) {
+    isSweepUnfinished = false;
+    return discardPictures(notHeld(use.unused));
+  }
+  // What was damaged could have mentioned any of these, but no picture that is imported later.
+  const kept = use.notKnown.filter((picture) => !importedSinceLaunch.has(picture));
+  const stillThere = keysWithPictures().filter((key) => use.damagedKeys.includes(key));
+  for (const key of stillThere) void saveRecords({ [keys.keptForKey(key)]: kept });
+  return sweep();
 }
 
 async function deleteReleased() {
   const entries = [...released];
   if (entries.length === 0) return discardPictures([]);
   const owners = new Set([undefined, ...entries.map(({ postboxId }) => postboxId)]);
-  const unused = await unreferenced(
-    entries.map(({ picture }) => picture),
-    (key) => owners.has(ownerOf(key)),
-  );
-  if (!unused) return;
-  for (const entry of entries) released.delete(entry);
-  await discardPictures(unused);
-}
-
-async function sweep() {
-  const unused = await unreferenced(await storedPictures(), () => true);
-  if (!unused) return;
-  // Damaged text could have mentioned any of these, but no picture that is imported later.
-  const newCopies = storedKeys().filter(
-    (key) => isSetAside(key) && canMentionPictures(key) && !isStored(keptForKey(key)),
-  );
-  for (const key of newCopies) void saveRecords({ [keptForKey(key)]: unused });
-  if (newCopies.length > 0 || unused.length === 0) return;
-
-  // Checking every record is slow, and needed only when there is something to delete.
-  const { revision } = useWaitingChanges.getState();
-  const isIntact = await isStorageIntact();
-  // A repair made during the check would have hidden the damage from it.
-  if (revision !== useWaitingChanges.getState().revision) return sweep();
-  if (isIntact) await discardPictures(notHeld(unused));
+  const use = await findSavedUse(releasedPictures(), (key) => owners.has(keys.ownerOf(key)));
+  if (!use) return;
+  for (const entry of entries) if (!use.notKnown.includes(entry.picture)) released.delete(entry);
+  await discardPictures(notHeld(use.unused));
+  if (use.damagedKeys.length > 0) void sweepPictures();
 }
 
 export const deleteReleasedPictures = () => oneAtATime(deleteReleased);
@@ -89,7 +83,16 @@ export const deleteReleasedPictures = () => oneAtATime(deleteReleased);
 /** Removes what an import or a deletion left behind. If the folder will not list, next time. */
 export const sweepPictures = () => oneAtATime(sweep).catch(() => undefined);
 
-export const holdPicture = (picture: string) => void held.add(picture);
+/** For when what could not be read, saved or deleted before may work. */
+export function retryPictureCleanup() {
+  void deleteReleasedPictures();
+  if (isSweepUnfinished) void sweepPictures();
+}
+
+export function holdPicture(picture: string) {
+  held.add(picture);
+  importedSinceLaunch.add(picture);
+}
 
 /** `postboxId` is null for a picture that no postbox's wishes or letters can have. */
 export function releasePictures(paths: (string | null)[], postboxId: string | null) {
@@ -109,14 +112,12 @@ export function forgetPictures() {
   forgetUndeletedPictures();
 }
 
-export async function picturesOwnedBy({ id, photoPath }: Postbox) {
-  const keys = storedKeys().filter((key) => ownerOf(key) === id && canMentionPictures(key));
-  const texts = await Promise.all(keys.filter((key) => !isKeptFor(key)).map(readLatest));
-  const mentioned = picturesMentionedIn(texts.join());
-  const dropped = [...released].flatMap((entry) => (entry.postboxId === id ? entry.picture : []));
-  return {
-    pictures: [...new Set([photoPath, ...mentioned, ...dropped])].filter(isPictureFile),
-    // A record that is unreadable or cut short could mention more.
-    areAllKnown: texts.every((text) => /]}?$/.test(text?.trimEnd().slice(-2) ?? "")),
-  };
+export const picturesReleasedBy = (postboxId: string) =>
+  [...released].flatMap((entry) => (entry.postboxId === postboxId ? entry.picture : []));
+
+/** Whether any picture stays only because a damaged or unreadable record may be using it. */
+export async function hasPicturesOfUnknownOwner() {
+  const records = keysWithPictures().filter((key) => !keys.isKeptFor(key));
+  const { unused, notKnown } = await findPictureUse(notHeld(await storedPictures()), records);
+  return unused.length > 0 || notKnown.length > 0;
 }

@@ -1,5 +1,5 @@
 import { deleteAllData } from "@/src/store/actions/familyDeletion";
-import { sealLetter } from "@/src/store/actions/letterActions";
+import { saveDraft, sealLetter } from "@/src/store/actions/letterActions";
 import { unlockList } from "@/src/store/actions/postboxActions";
 import { deletePostbox } from "@/src/store/actions/postboxDeletion";
 import { planNextChristmas, startNextChristmas } from "@/src/store/actions/seasonActions";
@@ -97,6 +97,16 @@ describe.each(Object.entries(OPERATIONS))("%s", (_name, operate) => {
     }
   });
 
+  test.each(["once", "full"])(
+    "failing at each step (%s) and then closed, is done or undone",
+    async (mode) => {
+      for (let step = 0; step < steps; step += 1) {
+        await run(step, mode);
+        expect([before, after]).toContain(await stateNow());
+      }
+    },
+  );
+
   test.each(["once", "full", "broken"])(
     "failing at each step (%s), is refused or saved on a retry",
     async (mode) => {
@@ -127,4 +137,23 @@ test("the repair at launch can itself be cut off, or meet a disk that is still f
     await relaunch();
     expect((await everythingVisible()).postboxes[1]).toMatchObject(sealedJuno);
   }
+});
+
+test("a long seal whose journal fails to go is found whole, with no warning", async () => {
+  const { juno } = await settledFamily();
+  saveDraft(juno, "I have been good. ".repeat(100));
+  await settle();
+  // After the journal, the letter and the list.
+  failAfter(3, "once");
+  await sealLetter(juno);
+  await settle();
+  expect(phone.storage.has("santa:journal")).toBe(true);
+  await relaunch();
+  const { postboxes } = await everythingVisible();
+  expect([family().phase, toasts, phone.storage.has("santa:journal")]).toEqual([
+    "ready",
+    [],
+    false,
+  ]);
+  expect(postboxes[1]).toMatchObject({ status: "sealed", letters: { length: 1 } });
 });

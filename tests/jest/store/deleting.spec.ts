@@ -41,7 +41,7 @@ describe("on a disk that stays full", () => {
 
   test("a postbox is deleted, ahead of a write that is stuck, and stays deleted", async () => {
     saveDraft(juno, "Waiting");
-    expect(await deletePostbox(pip, "Pip")).toBe("nickname");
+    expect(await deletePostbox(pip, "Pip")).toBe("nicknameLeft");
     expect([...phone.storage.keys()].join()).not.toContain(pip);
     expect(filesIn("documents/")).toEqual(filesOf(whole.postboxes[1]));
 
@@ -96,7 +96,7 @@ test("the room that a deletion frees lets the waiting writes through", async () 
     Object.assign(phone, { fault: null, databaseCapBytes: Infinity });
     return remove.call(this, key);
   };
-  expect(await deletePostbox(pip, "Pip")).toBe("nothing");
+  expect(await deletePostbox(pip, "Pip")).toBe("deleted");
   expect(storedRecords("draft:")).toMatchObject([{ body: "Waiting" }]);
   expect(everythingStored()).not.toContain("Pip");
 });
@@ -129,7 +129,7 @@ test.each([
 });
 
 test.each([
-  ["Delete Postbox", () => deletePostbox(pip, "Pip"), "records"],
+  ["Delete Postbox", () => deletePostbox(pip, "Pip"), "recordsLeft"],
   ["Delete All Data", () => deleteAllData().then(() => toasts.at(-1)), "Not everything"],
 ])("when nothing can be written or removed, %s says so", async (_name, remove, onIos) => {
   failAfter(0, "broken");
@@ -160,7 +160,7 @@ describe("a picture file that will not go", () => {
 
   test("holds up no other file and no write, and goes on a later return to the app", async () => {
     const stop = startHousekeeping();
-    expect(await deletePostbox(pip, "Pip")).toBe("pictures");
+    expect(await deletePostbox(pip, "Pip")).toBe("picturesLeft");
     expect(filesIn("documents/")).toEqual([...filesOf(whole.postboxes[1]), stuck].sort());
     saveDraft(juno, "Still saved");
     await settle();
@@ -239,7 +239,7 @@ test("a deletion is not reported while a stuck change's journal has that child's
   failAfter(isAndroid ? 1 : 2, "full");
   await startNextChristmas(plan);
   expect(phone.storage.get("santa:journal")).toContain("Juno's own words");
-  expect(await deletePostbox(juno, "Juno")).toBe("records");
+  expect(await deletePostbox(juno, "Juno")).toBe("recordsLeft");
   await relaunch();
   expect(everythingStored()).not.toContain("Juno");
 });
