@@ -5,7 +5,7 @@ import { isPictureFile } from "@/src/domain/pictureNames";
 
 import { findPictureUse, keysWithPictures } from "./picturesInUse";
 import * as keys from "../persistence/storageKeys";
-import { saveRecords } from "../persistence/storedRecords";
+import { isStored, saveRecords } from "../persistence/storedRecords";
 import {
   discardPictures,
   forgetUndeletedPictures,
@@ -53,6 +53,8 @@ async function findSavedUse(pictures: string[], isInScope: (key: string) => bool
 }
 
 async function sweep(): Promise<void> {
+  // Pictures with no records at all may be half of a restore.
+  if (!isStored(keys.POSTBOXES_KEY)) return;
   isSweepUnfinished = true;
   const use = await findSavedUse(await storedPictures(), () => true);
   if (!use || use.unreadKeys.length > 0) return;

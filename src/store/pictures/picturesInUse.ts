@@ -8,8 +8,10 @@ import { isLostLetter, isStored, readLatest, storedKeys } from "../persistence/s
 
 /** Every record that can refer to a picture, counting those that should be stored and are not. */
 export function keysWithPictures() {
+  const { settings, postboxes } = useFamily.getState();
   const stored = storedKeys().filter(keys.canMentionPictures);
-  const expected = useFamily.getState().postboxes.flatMap(({ id, status, season }) => {
+  if (!settings.setupComplete) return stored;
+  const expected = postboxes.flatMap(({ id, status, season }) => {
     const letter = keys.seasonLettersPrefix(id, season);
     const lacksLetter = status === "sealed" && !stored.some((key) => key.includes(letter));
     return lacksLetter ? [keys.wishesKey(id), letter] : keys.wishesKey(id);
