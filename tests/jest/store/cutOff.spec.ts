@@ -6,6 +6,7 @@ import { planNextChristmas, startNextChristmas } from "@/src/store/actions/seaso
 import { useWaitingChanges } from "@/src/store/persistence/waitingChanges";
 import { flushWrites } from "@/src/store/persistence/writeQueue";
 
+import asyncStorage from "../fakes/asyncStorage";
 import { failAfter, phone } from "../fakes/phone";
 import {
   addPictureWish,
@@ -139,21 +140,33 @@ test("the repair at launch can itself be cut off, or meet a disk that is still f
   }
 });
 
-test("a long seal whose journal fails to go is found whole, with no warning", async () => {
-  const { juno } = await settledFamily();
-  saveDraft(juno, "I have been good. ".repeat(100));
-  await settle();
-  // After the journal, the letter and the list.
-  failAfter(3, "once");
-  await sealLetter(juno);
-  await settle();
-  expect(phone.storage.has("santa:journal")).toBe(true);
-  await relaunch();
-  const { postboxes } = await everythingVisible();
-  expect([family().phase, toasts, phone.storage.has("santa:journal")]).toEqual([
-    "ready",
-    [],
-    false,
-  ]);
-  expect(postboxes[1]).toMatchObject({ status: "sealed", letters: { length: 1 } });
-});
+test.each([
+  ["seal", sealLetter, { status: "sealed", letters: { length: 1 } }],
+  ["new season", async (id) => startNextChristmas(await planNextChristmas(id)), { season: 2028 }],
+])(
+  "a %s whose long journal fails to go is found whole, with no warning",
+  async (_what, act, done) => {
+    const { juno } = await settledFamily();
+    const draft = "I have been good. ".repeat(100);
+    saveDraft(juno, draft);
+    await settle();
+    const { multiRemove } = asyncStorage;
+    const removal = jest.spyOn(asyncStorage, "multiRemove").mockImplementation((keys) => {
+      if (keys.includes("santa:journal")) failAfter(0, "once");
+      return multiRemove(keys);
+    });
+    await act(juno);
+    await settle();
+    removal.mockRestore();
+    expect(phone.storage.get("santa:journal").length).toBeGreaterThan(1024);
+
+    await relaunch();
+    const { postboxes } = await everythingVisible();
+    expect([family().phase, toasts, phone.storage.has("santa:journal")]).toEqual([
+      "ready",
+      [],
+      false,
+    ]);
+    expect(postboxes[1]).toMatchObject({ ...done, draft });
+  },
+);
