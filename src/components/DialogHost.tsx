@@ -46,7 +46,7 @@ export function DialogHost() {
                 label={label}
                 icon={icon}
                 tone={isDestructive ? "berry" : "primary"}
-                outlined
+                outlined={index > 0 || !open.advisesFirstChoice}
                 onPress={() => open.answer(index)}
                 style={styles.button}
               />
@@ -54,6 +54,7 @@ export function DialogHost() {
             <ActionButton
               label={open.dismissLabel}
               icon={open.dismissIcon}
+              outlined={open.advisesFirstChoice}
               onPress={dismissDialog}
               style={styles.button}
             />

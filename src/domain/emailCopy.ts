@@ -1,10 +1,13 @@
+import { isPictureFile } from "./pictureNames";
 import type { FrozenWish, SealedLetter } from "./records";
 import { inSentence } from "./text";
 
 export type EmailCopy = { subject: string; body: string };
 
-function bullet({ title, note, favourite, link }: FrozenWish) {
-  const details = [...note.split("\n"), link].filter(Boolean);
+function bullet({ title, note, favourite, link, picturePath }: FrozenWish) {
+  const photo =
+    isPictureFile(picturePath) && "(This wish has a picture, which stays on the device.)";
+  const details = [...note.split("\n"), photo, link].filter(Boolean);
   return [`• ${inSentence(title)}${favourite ? " ★" : ""}`, ...details].join("\n  ");
 }
 

@@ -6,16 +6,21 @@ import { AVATAR_IDS } from "./avatars";
 import { DOOR_COUNT } from "./limits";
 import { isPictureFile } from "./pictureNames";
 import {
+  LETTER_PARTS,
   MAIL_RESULTS,
   REMINDER_MODES,
+  type AppSentence,
+  type AppWords,
   type DoorProgress,
   type FrozenWish,
   type InterruptedPostbox,
   type InterruptedWish,
   type LetterDraft,
   type MailLogEntry,
+  type Mentions,
   type Portrait,
   type Postbox,
+  type PostboxState,
   type SealedLetter,
   type Settings,
   type Wish,
@@ -71,6 +76,7 @@ export const isSettings = record<Settings>({
   schemaVersion: whole,
 });
 
+const status = oneOf(["writing", "sealed"] as const);
 const portrait = { avatarId: orNull(oneOf(AVATAR_IDS)), photoPath: picture };
 const isPortrait = record<Portrait>(portrait);
 const lastChange = { updatedAt: instant, sealsBefore: optional(whole) };
@@ -82,7 +88,7 @@ export const isPostbox = record<Postbox>({
   ...portrait,
   earlierStamp: optional(orNull(isPortrait)),
   createdAt: instant,
-  status: oneOf(["writing", "sealed"] as const),
+  status,
   season: whole,
 });
 
@@ -106,12 +112,34 @@ export const isWish = record<Wish>({
   isTitleTyped: optional(flag),
 });
 
-export const isDraft = record<LetterDraft>({
+const isMentions = record<Mentions>({ wishIds: listOf(text), names: listOf(text) });
+
+const isAppWords = record<AppWords>({
+  sentences: listOf(
+    record<AppSentence>({
+      part: oneOf(LETTER_PARTS),
+      start: whole,
+      end: whole,
+      mentions: optional(isMentions),
+    }),
+  ),
+  takenOver: isMentions,
+});
+
+const hasDraftFields = record<LetterDraft>({
   postboxId: id,
   season: whole,
   body: text,
-  updatedAt: instant,
+  appWords: optional(isAppWords),
+  ...lastChange,
 });
+
+export const isDraft = (json: unknown): json is LetterDraft =>
+  hasDraftFields(json) &&
+  (json.appWords?.sentences ?? []).every(
+    ({ start, end }, place, all) =>
+      start >= (all[place - 1]?.end ?? 0) && start < end && end <= json.body.length,
+  );
 
 export const isMailLogEntry = record<MailLogEntry>({ at: instant, result: oneOf(MAIL_RESULTS) });
 
@@ -130,6 +158,14 @@ export const isDoorProgress = record<DoorProgress>({
   postboxId: id,
   season: whole,
   openedDoors: listOf(door),
+  openedIn: optional(whole),
+});
+
+export const isPostboxState = record<PostboxState>({
+  status,
+  draft: orNull(isDraft),
+  doors: orNull(isDoorProgress),
+  wishes: listOf(isWish),
 });
 
 export const isInterruptedWish = record<InterruptedWish>({

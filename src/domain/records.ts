@@ -53,7 +53,34 @@ export type Wish = FrozenWish &
     isTitleTyped?: boolean;
   };
 
-export type LetterDraft = { postboxId: string; season: number; body: string; updatedAt: string };
+export const LETTER_PARTS = [
+  "greeting",
+  "opening",
+  "favourites",
+  "wishes",
+  "thanks",
+  "farewell",
+  "signOff",
+] as const;
+export type LetterPart = (typeof LETTER_PARTS)[number];
+
+/** The wishes that a sentence stands for, and what it calls those that it names. */
+export type Mentions = { wishIds: string[]; names: string[] };
+
+/** Where a sentence of the app's stands in a draft's body, in code units. */
+export type AppSentence = { part: LetterPart; start: number; end: number; mentions?: Mentions };
+
+export type AppWords = {
+  /** Those that the child has not edited, in order. */
+  sentences: AppSentence[];
+  /** From the sentences that the child has edited or deleted. */
+  takenOver: Mentions;
+};
+
+/** Without `appWords`, every word is the child's. */
+export type Draft = { body: string; appWords?: AppWords };
+
+export type LetterDraft = Draft & LastChange & { postboxId: string; season: number };
 
 export type MailLogEntry = { at: string; result: MailResult };
 
@@ -69,7 +96,22 @@ export type SealedLetter = {
   emailLog: MailLogEntry[];
 };
 
-export type DoorProgress = { postboxId: string; season: number; openedDoors: number[] };
+export type DoorProgress = {
+  postboxId: string;
+  season: number;
+  openedDoors: number[];
+  /** The year of the December in which they were opened. */
+  openedIn?: number;
+};
+
+export type PostboxContents = {
+  draft: LetterDraft | null;
+  doors: DoorProgress | null;
+  wishes: Wish[];
+};
+
+/** A postbox as an early start found it, kept for going back. */
+export type PostboxState = PostboxContents & Pick<Postbox, "status">;
 
 export type AdventContent = { day: number; type: "activity" | "kindness" | "joke"; text: string };
 

@@ -1,7 +1,8 @@
 import { useEffect } from "react";
 import { useShallow } from "zustand/react/shallow";
 
-import { findPostbox, useFamily, type PostboxContents } from "@/src/store/familyStore";
+import type { PostboxContents } from "@/src/domain/records";
+import { findPostbox, useFamily } from "@/src/store/familyStore";
 import { openPostbox } from "@/src/store/lifecycle/postboxContents";
 
 /** Undefined once it has been deleted, while its screen slides away. */

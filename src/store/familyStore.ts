@@ -6,6 +6,7 @@ import type {
   InterruptedWish,
   LastChange,
   Postbox,
+  PostboxContents,
   SealedLetter,
   Settings,
   Wish,
@@ -16,8 +17,6 @@ import { now } from "@/src/services/clockService";
 import type { LetterEntry } from "./persistence/storageKeys";
 
 export type { LetterEntry };
-
-export type PostboxContents = { wishes: Wish[]; draft: string; openedDoors: number[] };
 
 type Family = {
   phase: "opening" | "ready" | "madeByNewerApp" | "unavailable";
@@ -42,7 +41,7 @@ export const freshSettings = (currentSeason: number): Settings => ({
   schemaVersion: SCHEMA_VERSION,
 });
 
-export const EMPTY_CONTENTS: PostboxContents = { wishes: [], draft: "", openedDoors: [] };
+export const EMPTY_CONTENTS: PostboxContents = { wishes: [], draft: null, doors: null };
 
 export const useFamily = create<Family>(() => ({
   phase: "opening",

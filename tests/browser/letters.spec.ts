@@ -4,23 +4,45 @@ import { manyWishes, storedFamily } from "../support/storedFamily";
 
 const STARTER = "My Christmas wish is ";
 
-test("a letter naming a wish is sealed from an empty postbox with no key pressed", async ({
+const hiddenBelow = (field) =>
+  field.evaluate((it) => it.scrollHeight - it.scrollTop - it.clientHeight);
+
+test("a child composes, changes their list and seals a true letter, with no key pressed", async ({
   app,
 }) => {
   await app.open([{ nickname: "Pip" }]);
   await app.postbox("Pip");
-  await app.tap("Start with a toy");
-  await app.tap("Unicorn", "radio");
-  await app.tap("Save");
+  const addFavourite = async (toy) => {
+    await app.tap("Start with a toy");
+    await app.tap(toy, "radio");
+    await app.tap("Save");
+    await app.tap(`Favourite: ${toy}`, "checkbox");
+  };
+  await addFavourite("Robot");
   await app.tab("Letter");
   await app.tap("A happy memory");
   await app.tap("Write it for me");
   await app.tap("Write it for me");
+  await app.tab("Wishes");
+  for (const name of ["Move or delete Robot", "Delete", "Delete"]) await app.tap(name);
+  await addFavourite("Unicorn");
   await app.seal();
   const [{ body }] = await app.records("letter:");
-  expect(body).toMatch(
-    /^Dear Santa,\n\nI hope you are well! My special wish is “Unicorn”\.\n\n.*$/,
-  );
+  expect(body).toMatch(/^Dear Santa,\n\n[^.\n]+ My favourite wish is a unicorn\.\n\n.*\n\n.* Pip$/);
+});
+
+test("among a child's own words, the wishes go above the sign-off and into view", async ({
+  app,
+}) => {
+  const [words, ending] = [
+    "Deer Santer,\n" + "I have been good.\n".repeat(200),
+    "Lots of love, Pip xxx",
+  ];
+  const letter = app.field("Your letter");
+  await app.openLetter({ nickname: "Pip", draft: words + ending, wishes: [{ title: "Kite" }] });
+  await app.tap("Write it for me");
+  await expect(letter).toHaveValue(`${words}\nI would love “Kite”.\n\n${ending}`);
+  await expect.poll(() => hiddenBelow(letter)).toBeLessThan(90);
 });
 
 test("after a chip the cursor is at its starter and in view, in a long letter too", async ({
@@ -29,18 +51,16 @@ test("after a chip the cursor is at its starter and in view, in a long letter to
 }) => {
   const long = "I have been good.\n".repeat(200).trim();
   const letter = app.field("Your letter");
-  const hiddenBelow = () =>
-    letter.evaluate((it) => it.scrollHeight - it.scrollTop - it.clientHeight);
   await app.openLetter({ ...PIP, draft: long });
   await app.tap("My Christmas wish");
   await expect(letter).toBeFocused();
-  await expect.poll(hiddenBelow).toBeLessThan(30);
+  await expect.poll(() => hiddenBelow(letter)).toBeLessThan(30);
 
   await app.tap("A happy memory");
   await page.keyboard.type("swimming");
   await letter.evaluate((it) => it.scrollTo(0, 0));
   await app.tap("My Christmas wish");
-  await expect.poll(hiddenBelow).toBeLessThan(90);
+  await expect.poll(() => hiddenBelow(letter)).toBeLessThan(90);
   await page.keyboard.type("a kite");
   await expect(letter).toHaveValue(
     `${long}\n\n${STARTER.trim()} a kite\n\nMy happiest memory this year is swimming`,
@@ -92,7 +112,7 @@ test("a sealed child's tabs show the kept letter, whatever became of the draft a
   await app.postbox("Pip");
   await expect(app.text("Red bike")).toBeVisible();
   await app.tab("Letter");
-  for (const words of [PIP.draft, "Red bike", "Sealed on 21 November 2027"]) {
+  for (const words of [PIP.draft, "Red bike", "Sealed by Pip", "on 21 November 2027"]) {
     await expect(app.text(words)).toBeVisible();
   }
 });

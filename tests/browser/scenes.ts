@@ -91,6 +91,8 @@ export const SCENES = {
   reminders: asParent("Reminders"),
   "next Christmas question": asParent("Start Next Christmas"),
   "dashboard after an early start": asParent("Start Next Christmas", "Start 2028", "Unlock"),
+  "picker after an early start": asParent("Start Next Christmas", "Start 2028", "Unlock", "Lock"),
+  "fresh lists question": nextYear(JUNO, "Start Christmas 2028", "Unlock"),
   "parent's viewer": asParent(PIP, "See the picture of Bike"),
   "delete all question": asParent("Delete All Data"),
 };

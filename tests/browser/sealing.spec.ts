@@ -1,3 +1,5 @@
+import art from "@/assets/art/postbox.json";
+
 import { expect, PIP, SEALED_PIP, test } from "./fixtures";
 
 test("text typed just before Review is sealed, once, and Parent still prompts", async ({
@@ -98,9 +100,25 @@ for (const [reducedMotion, moves] of [
     await app.tap("Unlock");
     await app.tap("Press the seal");
     await expect(app.control("Countdown", "heading")).toBeVisible();
-    expect(Math.min(await page.evaluate(() => window.poses.size), 2)).toBe(moves ? 2 : 1);
+    // The still pictures are the closed envelope, and the envelope in the postbox.
+    expect(Math.min(await page.evaluate(() => window.poses.size), 3)).toBe(moves ? 3 : 2);
   });
 }
+
+test("the envelope is addressed, and ends inside the postbox", async ({ app, page }) => {
+  await page.clock.install();
+  await app.openLetter(PIP);
+  for (const name of ["Review", "Seal", "Unlock"]) await app.tap(name);
+  await app.control("Press the seal").waitFor();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2_000);
+  await expect(app.text("From Pip")).toBeVisible();
+  await app.control("Press the seal").dispatchEvent("click");
+  await page.clock.runFor(1_800);
+  const address = await app.text("To Santa").boundingBox();
+  const postbox = await page.locator(`img[src="${art.front}"]`).boundingBox();
+  const slot = postbox.y + postbox.height / 3;
+  expect([address.width < postbox.width, address.y > slot]).toEqual([true, true]);
+});
 
 test("a kill part-way through the ceremony loses nothing", async ({ app, page }) => {
   await app.openLetter(PIP);

@@ -93,6 +93,7 @@ export async function tour(app, stop) {
   await app.tap("Save");
   await app.tap("Seal");
   await app.tap("Unlock");
+  await app.tap("Press the seal");
   await app.text("15 sleeps").waitFor();
   await stop("countdown");
   await app.tab("Calendar");
@@ -127,6 +128,8 @@ export async function tour(app, stop) {
   await app.tap("Start 2028");
   await app.tap("Unlock");
   await app.tap("Back");
+  await app.control("Back to Christmas 2027").waitFor();
+  await stop("picker-early-start");
 
   await app.postbox("Pip");
   await app.tab("Letter");

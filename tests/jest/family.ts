@@ -139,9 +139,12 @@ export async function everythingVisible() {
   for (const postbox of family().postboxes) {
     await openPostbox(postbox.id);
     const letters = await Promise.all(letterKeysOf(postbox.id).map(openSealedLetter));
+    const { wishes, draft, doors } = family().contents[postbox.id];
     postboxes.push({
       ...postbox,
-      ...family().contents[postbox.id],
+      wishes,
+      draft: draft?.body ?? "",
+      openedDoors: doors?.openedDoors ?? [],
       letters: letters.filter(Boolean),
     });
   }

@@ -1,5 +1,5 @@
 /** Only the native modules are faked. Each fake follows its library's Swift and Kotlin. */
-import { AppState } from "react-native";
+import { AppState, TextInput } from "react-native";
 
 import { forgetAppModules } from "./appProcess/modules";
 import { phone, resetPhone } from "./fakes/phone";
@@ -37,6 +37,9 @@ delete Intl.Segmenter;
 const { warn } = console;
 console.warn = (...parts) =>
   String(parts[0]).includes("Dependencies should only") || warn(...parts);
+
+// React Native's own mock leaves this method out.
+TextInput.prototype.setSelection = jest.fn();
 
 AppState.addEventListener = (_event, listener) => {
   phone.appStateListeners.add(listener);

@@ -1,12 +1,13 @@
 /** Builds the stored records of a made-up family, of any size. */
 import { AVATAR_IDS } from "@/src/domain/avatars";
-import type { FrozenWish, Postbox, SealedLetter, Wish } from "@/src/domain/records";
+import type { AppWords, FrozenWish, Postbox, SealedLetter, Wish } from "@/src/domain/records";
 import { draftKey, letterKey, wishesKey } from "@/src/store/persistence/storageKeys";
 
 export type Child = {
   nickname: string;
   wishes?: Partial<FrozenWish>[];
   draft?: string;
+  appWords?: AppWords;
   sealed?: boolean;
   /** Sealed letters from earlier seasons, one each. */
   pastLetters?: number;
@@ -35,7 +36,7 @@ export function storedFamily(children: Child[]) {
     settings: { setupComplete: true, reminderMode: "off", currentSeason: SEASON, schemaVersion: 1 },
   };
   records.postboxes = children.map((child, place): Postbox => {
-    const { nickname, draft, sealed, pastLetters = 0 } = child;
+    const { nickname, draft, appWords, sealed, pastLetters = 0 } = child;
     const postboxId = `00000000-0000-4000-8000-00000000000${place}`;
     const wishSnapshot = (child.wishes ?? []).map(frozen);
     records[wishesKey(postboxId)] = wishSnapshot.map((wish, order): Wish => ({
@@ -47,7 +48,13 @@ export function storedFamily(children: Child[]) {
       updatedAt: at,
     }));
     if (draft)
-      records[draftKey(postboxId)] = { postboxId, season: SEASON, body: draft, updatedAt: at };
+      records[draftKey(postboxId)] = {
+        postboxId,
+        season: SEASON,
+        body: draft,
+        appWords,
+        updatedAt: at,
+      };
     for (let yearsAgo = sealed ? 0 : 1; yearsAgo <= pastLetters; yearsAgo += 1) {
       const season = SEASON - yearsAgo;
       const letter: SealedLetter = {

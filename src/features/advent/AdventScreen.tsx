@@ -3,10 +3,11 @@ import { StyleSheet, View } from "react-native";
 import scenes from "@/assets/art/scenes.json";
 import { space } from "@/constants/theme";
 import { ChildPage } from "@/src/components/ChildPage";
+import { NewChristmasOffer } from "@/src/components/NewChristmasOffer";
 import { Artwork } from "@/src/components/ui/Artwork";
 import { dayOfDecember } from "@/src/domain/christmasDates";
+import { doorsOpenAt, doorState } from "@/src/domain/doors";
 import type { AdventContent, Postbox } from "@/src/domain/records";
-import { doorState } from "@/src/domain/seasons";
 import { usePostboxPart } from "@/src/hooks/usePostbox";
 import { openDoor } from "@/src/store/actions/doorActions";
 import { useToday } from "@/src/store/todayStore";
@@ -42,15 +43,16 @@ function knock(postboxId: string, { day, type, text }: AdventContent) {
 
 export function AdventScreen({ postbox }: { postbox: Postbox }) {
   const today = useToday();
-  const opened = usePostboxPart(postbox.id, "openedDoors");
+  const opened = doorsOpenAt(today, usePostboxPart(postbox.id, "doors") ?? null);
   return (
     <ChildPage postbox={postbox} title="Advent calendar" aboveTabs>
+      <NewChristmasOffer />
       <View style={styles.grid}>
         {DOORS.map((door) => (
           <AdventDoor
             key={door.day}
             day={door.day}
-            state={doorState(door.day, postbox.season, opened ?? [], today)}
+            state={doorState(door.day, postbox.season, opened, today)}
             isToday={door.day === dayOfDecember(today)}
             picture={scenes[door.type]}
             onKnock={() => attempt(() => knock(postbox.id, door))}

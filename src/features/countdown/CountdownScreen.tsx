@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import scenes from "@/assets/art/scenes.json";
 import { radius, size, space } from "@/constants/theme";
 import { ChildPage } from "@/src/components/ChildPage";
+import { NewChristmasOffer } from "@/src/components/NewChristmasOffer";
 import { Artwork } from "@/src/components/ui/Artwork";
 import { InkText } from "@/src/components/ui/InkText";
 import { themed } from "@/src/components/ui/themed";
@@ -36,6 +37,7 @@ export function CountdownScreen({ postbox }: { postbox: Postbox }) {
   const width = Math.min(useWindowDimensions().width, size.readable) - 2 * space.lg;
   return (
     <ChildPage postbox={postbox} title="Countdown" aboveTabs>
+      <NewChristmasOffer />
       <View style={styles.card}>
         <Artwork source={scene} width={width} height={width * SCENE_SHAPE} />
         <View style={styles.words}>

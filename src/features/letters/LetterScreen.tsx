@@ -1,12 +1,13 @@
 import { ChildPage } from "@/src/components/ChildPage";
 import { OnceSeen } from "@/src/components/OnceSeen";
 import { SealedNotice } from "@/src/components/SealedNotice";
+import { sheetOfDraft } from "@/src/domain/letters/sheet";
 import type { Postbox } from "@/src/domain/records";
 import { useIsDraftUnreadable, useIsSealOnDisk } from "@/src/hooks/useLetters";
 import { usePostboxPart } from "@/src/hooks/usePostbox";
 import { useKeptLetter } from "@/src/hooks/useSealedLetter";
 
-import { Keepsake, sheetOfDraft } from "./components/keepsake/Keepsake";
+import { Keepsake } from "./components/keepsake/Keepsake";
 import { LETTER_PAGE, LetterEditor } from "./components/LetterEditor";
 import { UnreadableLetter } from "./components/UnreadableLetter";
 
@@ -48,7 +49,7 @@ function KeptLetter({ postbox }: Props) {
 
 /** Sealed, but waiting for the disk: it has no wax yet. */
 function UnsavedLetter({ postbox }: Props) {
-  const draft = usePostboxPart(postbox.id, "draft") ?? "";
+  const draft = usePostboxPart(postbox.id, "draft") ?? null;
   const wishes = usePostboxPart(postbox.id, "wishes") ?? [];
   return (
     <ChildPage {...LETTER_PAGE} postbox={postbox} fixed>

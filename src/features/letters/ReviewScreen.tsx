@@ -1,20 +1,24 @@
 import { StackActions, useNavigation, type StaticScreenProps } from "@react-navigation/native";
+import { useState } from "react";
 
 import { ChildPage } from "@/src/components/ChildPage";
+import { EarlyStartNotice } from "@/src/components/EarlyStartNotice";
 import { NewChristmasOffer } from "@/src/components/NewChristmasOffer";
 import { PageFrame } from "@/src/components/PageFrame";
 import { BatchProgress } from "@/src/components/pictures/BatchProgress";
+import { SealedNotice } from "@/src/components/SealedNotice";
 import { ActionButton } from "@/src/components/ui/ActionButton";
-import { letterProblem } from "@/src/domain/inputRules";
+import { EMPTY_DRAFT } from "@/src/domain/letters/draftEdits";
+import { sealObstacle, sheetOfDraft } from "@/src/domain/letters/sheet";
 import { useIsSealOnDisk } from "@/src/hooks/useLetters";
 import { usePostbox, usePostboxPart } from "@/src/hooks/usePostbox";
-import { useIsSeasonOver } from "@/src/hooks/useSeason";
 import { useSingleAction } from "@/src/hooks/useSingleAction";
 import { sealLetter } from "@/src/store/actions/letterActions";
 import { useIsAddingPhotos } from "@/src/store/pictures/photoBatchStore";
+import { useToday } from "@/src/store/todayStore";
 
 import { SealCeremony } from "./components/ceremony/SealCeremony";
-import { Keepsake, sheetOfDraft } from "./components/keepsake/Keepsake";
+import { Keepsake } from "./components/keepsake/Keepsake";
 import { ReviewAdvice } from "./components/ReviewAdvice";
 
 export function ReviewScreen({ route }: StaticScreenProps<{ postboxId: string }>) {
@@ -24,13 +28,15 @@ export function ReviewScreen({ route }: StaticScreenProps<{ postboxId: string }>
   const wishes = usePostboxPart(postboxId, "wishes");
   const draft = usePostboxPart(postboxId, "draft");
   const isOnDisk = useIsSealOnDisk(postboxId);
-  const isSeasonOver = useIsSeasonOver();
+  const today = useToday();
+  // Going back from an early start can make the postbox Sealed too, and that is no ceremony.
+  const [sealingSeason, setSealingSeason] = useState<number>();
   const isAddingPhotos = useIsAddingPhotos(postboxId);
   const { run, isBusy } = useSingleAction();
   if (!postbox || !wishes || draft === undefined) return null;
 
   const letter = sheetOfDraft(postbox, draft, wishes);
-  if (isOnDisk) {
+  if (isOnDisk && sealingSeason === postbox.season) {
     const toCountdown = StackActions.popTo("ChildHub", { postboxId, screen: "Countdown" });
     return (
       <PageFrame fixed>
@@ -43,9 +49,12 @@ export function ReviewScreen({ route }: StaticScreenProps<{ postboxId: string }>
     );
   }
 
-  const problem = letterProblem(letter.body);
+  const obstacle = sealObstacle(letter, isAddingPhotos, today);
   const isWriting = postbox.status === "writing";
-  const isReady = isWriting && !isSeasonOver && !isAddingPhotos && problem === undefined;
+  const seal = () => {
+    setSealingSeason(postbox.season);
+    return sealLetter(postboxId);
+  };
   return (
     <ChildPage
       postbox={postbox}
@@ -58,8 +67,8 @@ export function ReviewScreen({ route }: StaticScreenProps<{ postboxId: string }>
             label="Seal"
             icon="email-seal-outline"
             tone="berry"
-            disabled={isBusy || !isReady}
-            onPress={() => run(() => sealLetter(postboxId))}
+            disabled={isBusy || !isWriting || obstacle !== undefined}
+            onPress={() => run(seal)}
           />
         </>
       }
@@ -69,18 +78,20 @@ export function ReviewScreen({ route }: StaticScreenProps<{ postboxId: string }>
         postbox={postbox}
         source={{ postboxId }}
         above={
-          isWriting &&
-          (isSeasonOver ? (
-            <NewChristmasOffer postboxId={postboxId} />
-          ) : (
-            <ReviewAdvice
-              problem={problem}
-              isEmpty={letter.body === ""}
-              postboxId={postboxId}
-              draft={draft}
-              wishes={wishes}
-            />
-          ))
+          <>
+            <SealedNotice postboxId={postboxId} />
+            <EarlyStartNotice />
+            {isWriting && <NewChristmasOffer postboxId={postboxId} />}
+            {isWriting && obstacle?.cause !== "season" && (
+              <ReviewAdvice
+                problem={obstacle?.cause === "letter" ? obstacle.message : undefined}
+                isEmpty={letter.body === ""}
+                postbox={postbox}
+                draft={draft ?? EMPTY_DRAFT}
+                wishes={wishes}
+              />
+            )}
+          </>
         }
       />
     </ChildPage>

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { EarlyStartNotice } from "@/src/components/EarlyStartNotice";
 import { NewChristmasOffer } from "@/src/components/NewChristmasOffer";
 import { ParentPage } from "@/src/components/ParentPage";
 import { REMINDER_LOOKS } from "@/src/components/reminderLooks";
@@ -18,7 +19,6 @@ import { useToday } from "@/src/store/todayStore";
 import { confirmLoss } from "@/src/store/ui/dialogStore";
 import { attempt } from "@/src/store/ui/toastStore";
 
-import { EarlyStartNotice } from "./components/EarlyStartNotice";
 import { PostboxCard } from "./components/PostboxCard";
 
 async function askToDeleteAllData() {
@@ -51,6 +51,7 @@ export function ParentDashboardScreen() {
       trailing={<RoundButton label="Lock" icon="lock-outline" onPress={lock} />}
     >
       <NewChristmasOffer />
+      <EarlyStartNotice />
       {postboxes.map((postbox) => (
         <PostboxCard
           key={postbox.id}
@@ -78,7 +79,6 @@ export function ParentDashboardScreen() {
         tone="gold"
         onPress={() => navigation.navigate("Reminders")}
       />
-      <EarlyStartNotice />
       <OptionCard
         title="Start Next Christmas"
         detail={`Open every postbox for ${nextSeason}`}

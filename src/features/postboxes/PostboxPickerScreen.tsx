@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import art from "@/assets/art/launch.json";
 import { space } from "@/constants/theme";
+import { EarlyStartNotice } from "@/src/components/EarlyStartNotice";
 import { NewChristmasOffer } from "@/src/components/NewChristmasOffer";
 import { PageFrame } from "@/src/components/PageFrame";
 import { ActionButton } from "@/src/components/ui/ActionButton";
@@ -25,6 +26,7 @@ export function PostboxPickerScreen({ onPostbox, onParent }: Props) {
       }
     >
       <NewChristmasOffer />
+      <EarlyStartNotice />
       {postboxes.length === 0 ? (
         <Spotlight
           picture={<Artwork source={art.postbox} width={120} />}

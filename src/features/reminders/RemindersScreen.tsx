@@ -7,16 +7,20 @@ import { REMINDER_LOOKS } from "@/src/components/reminderLooks";
 import { InkText } from "@/src/components/ui/InkText";
 import { Notice } from "@/src/components/ui/Notice";
 import { OptionCard } from "@/src/components/ui/OptionCard";
+import { reminderDates, seasonAt } from "@/src/domain/christmasDates";
 import { REMINDER_MODES } from "@/src/domain/records";
 import { useAreRemindersBlocked } from "@/src/hooks/useAreRemindersBlocked";
 import { deliveryCaveat } from "@/src/services/reminderService";
 import { chooseReminders } from "@/src/store/actions/reminderActions";
 import { useFamily } from "@/src/store/familyStore";
+import { useToday } from "@/src/store/todayStore";
 import { attempt } from "@/src/store/ui/toastStore";
 
 export function RemindersScreen() {
   const chosen = useFamily((family) => family.settings.reminderMode);
   const isDenied = useAreRemindersBlocked();
+  const today = useToday();
+  const hasNoneLeft = chosen !== "off" && reminderDates(chosen, today).length === 0;
   return (
     <ParentPage title="Reminders">
       {isDenied && (
@@ -36,6 +40,12 @@ export function RemindersScreen() {
           />
         ))}
       </View>
+      {hasNoneLeft && (
+        <Notice
+          icon="information-outline"
+          message={`No ${chosen === "weekly" ? "Sunday" : "evening"} is left before Christmas this year. The next reminders are in December ${seasonAt(today) + 1}.`}
+        />
+      )}
       {deliveryCaveat !== null && (
         <Notice tone="primary" icon="information-outline" message={deliveryCaveat} />
       )}

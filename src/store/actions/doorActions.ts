@@ -1,6 +1,6 @@
+import { doorsOpenAt, doorState } from "@/src/domain/doors";
 import type { DoorProgress } from "@/src/domain/records";
 import { Refusal } from "@/src/domain/refusal";
-import { doorState } from "@/src/domain/seasons";
 import { now } from "@/src/services/clockService";
 
 import {
@@ -19,13 +19,18 @@ export const SEAL_FIRST_MESSAGE = "Seal your letter first";
 export function openDoor(postboxId: string, door: number) {
   const postbox = existingPostbox(postboxId);
   if (!hasSealedThisSeason(useFamily.getState(), postbox)) throw new Refusal(SEAL_FIRST_MESSAGE);
-  const before = openedContents(postboxId).openedDoors;
-  const state = doorState(door, postbox.season, before, now());
+  const today = now();
+  const before = doorsOpenAt(today, openedContents(postboxId).doors);
+  const state = doorState(door, postbox.season, before, today);
   if (state !== "ready") return state === "opened";
 
-  const openedDoors = [...before, door];
-  const progress: DoorProgress = { postboxId, season: postbox.season, openedDoors };
-  void saveRecords({ [doorsKey(postboxId)]: progress });
-  updateContents(postboxId, { openedDoors });
+  const doors: DoorProgress = {
+    postboxId,
+    season: postbox.season,
+    openedDoors: [...before, door],
+    openedIn: today.getFullYear(),
+  };
+  void saveRecords({ [doorsKey(postboxId)]: doors });
+  updateContents(postboxId, { doors });
   return true;
 }

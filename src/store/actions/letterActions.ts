@@ -1,15 +1,18 @@
 import { refuseIf } from "@/src/domain/inputRules";
-import { finishedLetter, sealProblem } from "@/src/domain/letterText";
+import { EMPTY_DRAFT, isSameDraft, withTyping } from "@/src/domain/letters/draftEdits";
+import { sealObstacle, sheetOfDraft } from "@/src/domain/letters/sheet";
+import { earlierStampOf } from "@/src/domain/letters/stamps";
 import { TEXT_LIMITS } from "@/src/domain/limits";
-import type { LetterDraft, Postbox, SealedLetter } from "@/src/domain/records";
+import type { AppWords, LetterDraft, Postbox, SealedLetter } from "@/src/domain/records";
 import { Refusal } from "@/src/domain/refusal";
-import { frozen, isSeasonOver, seasonAfter } from "@/src/domain/seasons";
 import { isTooBigToStore, lengthProblem, withoutPlaceholders } from "@/src/domain/text";
 import { now } from "@/src/services/clockService";
 import { newId } from "@/src/services/idService";
 
 import {
+  changedNow,
   editableContents,
+  everySealOf,
   existingPostbox,
   isSeasonsLetter,
   keptLetterOf,
@@ -24,26 +27,16 @@ import { isAddingPhotos } from "../pictures/photoBatchStore";
 import { refreshToday } from "../todayStore";
 
 /** A draft past the limit is kept too; it only cannot be sealed. */
-export function saveDraft(postboxId: string, typed: string) {
-  const body = withoutPlaceholders(typed);
-  if (editableContents(postboxId).draft === body) return;
-  if (isTooBigToStore(body, TEXT_LIMITS.letter)) {
-    refuseIf(lengthProblem(body, TEXT_LIMITS.letter, "A letter"));
+export function saveDraft(postboxId: string, typed: string, appWords?: AppWords) {
+  const words = withTyping({ body: typed, appWords }, withoutPlaceholders(typed));
+  if (isSameDraft(editableContents(postboxId).draft ?? EMPTY_DRAFT, words)) return;
+  if (isTooBigToStore(words.body, TEXT_LIMITS.letter)) {
+    refuseIf(lengthProblem(words.body, TEXT_LIMITS.letter, "A letter"));
   }
   const { season } = existingPostbox(postboxId);
-  const draft: LetterDraft = { postboxId, season, body, updatedAt: now().toISOString() };
+  const draft: LetterDraft = { postboxId, season, ...words, ...changedNow(postboxId) };
   void saveRecords({ [keys.draftKey(postboxId)]: draft });
-  updateContents(postboxId, { draft: body });
-}
-
-function refuseIfSeasonOver(postboxId: string, at: Date) {
-  const { season } = existingPostbox(postboxId);
-  if (!isSeasonOver(season, at)) return;
-  // The screen may not know yet, and has the offer to show.
-  refreshToday();
-  throw new Refusal(
-    `Christmas ${season} is over. Start Christmas ${seasonAfter(season, at)}, then seal this letter.`,
-  );
+  updateContents(postboxId, { draft });
 }
 
 function listAsKept(key: string) {
@@ -65,7 +58,8 @@ function keepLetter(postbox: Postbox, letter: SealedLetter) {
     family.unsavedLetters.find((entry) => isSeasonsLetter(entry, postbox)) ??
     keptLetterOf(family, postbox);
   const key = keys.letterKey(letter, previous);
-  const postboxes = postboxesWith(postbox.id, { status: "sealed" });
+  const earlierStamp = earlierStampOf(postbox, everySealOf(postbox.id).length > 0);
+  const postboxes = postboxesWith(postbox.id, { status: "sealed", earlierStamp });
   void saveRecords({ [key]: letter, [keys.POSTBOXES_KEY]: postboxes }, () => listAsKept(key));
   useFamily.setState({
     postboxes,
@@ -73,31 +67,30 @@ function keepLetter(postbox: Postbox, letter: SealedLetter) {
   });
 }
 
+function sheetReadyToSeal(postboxId: string, at: Date) {
+  const { draft, wishes } = editableContents(postboxId);
+  refuseIfUnreadable(keys.wishesKey(postboxId), keys.draftKey(postboxId), keys.POSTBOXES_KEY);
+  const sheet = sheetOfDraft(existingPostbox(postboxId), draft, wishes);
+  const obstacle = sealObstacle(sheet, isAddingPhotos(postboxId), at);
+  // The screen may not know yet, and has the offer to show.
+  if (obstacle?.cause === "season") refreshToday();
+  refuseIf(obstacle?.message);
+  return sheet;
+}
+
 /** Resolves to whether a parent agreed. `isSealOnDisk` says when the letter is kept. */
 export async function sealLetter(postboxId: string) {
-  const reviewed = editableContents(postboxId);
-  refuseIfUnreadable(keys.wishesKey(postboxId), keys.draftKey(postboxId), keys.POSTBOXES_KEY);
-  refuseIf(sealProblem(reviewed.draft));
-  refuseIfSeasonOver(postboxId, now());
-  if (isAddingPhotos(postboxId)) {
-    throw new Refusal("Your pictures are still being added. Seal it when they are all there.");
-  }
+  const reviewed = sheetReadyToSeal(postboxId, now());
   if (!(await askForParent("Seal this letter"))) return false;
 
-  const { draft, wishes } = editableContents(postboxId);
-  if (draft !== reviewed.draft || wishes !== reviewed.wishes) {
+  const sealedAt = now();
+  if (JSON.stringify(sheetReadyToSeal(postboxId, sealedAt)) !== JSON.stringify(reviewed)) {
     throw new Refusal("Something changed just now. Read it once more, then seal it.");
   }
-  const sealedAt = now();
-  refuseIfSeasonOver(postboxId, sealedAt);
-  const postbox = existingPostbox(postboxId);
-  keepLetter(postbox, {
+  keepLetter(existingPostbox(postboxId), {
     id: newId(),
     postboxId,
-    nickname: postbox.nickname,
-    season: postbox.season,
-    body: finishedLetter(draft),
-    wishSnapshot: wishes.map(frozen),
+    ...reviewed,
     sealedAt: sealedAt.toISOString(),
     emailLog: [],
   });

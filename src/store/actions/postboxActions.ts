@@ -1,10 +1,11 @@
 import { fullFamilyProblem, nicknameProblem, refuseIf } from "@/src/domain/inputRules";
+import { earlierStampOf } from "@/src/domain/letters/stamps";
 import type { Postbox, PostboxFields } from "@/src/domain/records";
 import { tidyLine } from "@/src/domain/text";
 import { now } from "@/src/services/clockService";
 import { newPostboxId } from "@/src/services/idService";
 
-import { EMPTY_CONTENTS, existingPostbox, postboxesWith, useFamily } from "../familyStore";
+import { EMPTY_CONTENTS, everySealOf, existingPostbox, postboxesWith, useFamily } from "../familyStore";
 import { requireParent } from "../parentGate";
 import { POSTBOXES_KEY, wishesKey } from "../persistence/storageKeys";
 import { saveRecords } from "../persistence/storedRecords";
@@ -46,9 +47,10 @@ export function createPostbox(fields: PostboxFields) {
 
 export function editPostbox(postboxId: string, fields: PostboxFields) {
   requireParent();
-  const { photoPath } = existingPostbox(postboxId);
-  savePostboxes(postboxesWith(postboxId, acceptPostbox(fields, postboxId)));
-  if (photoPath !== fields.photoPath) releasePictures([photoPath], postboxId);
+  const postbox = existingPostbox(postboxId);
+  const earlierStamp = earlierStampOf(postbox, everySealOf(postboxId).length > 0);
+  savePostboxes(postboxesWith(postboxId, { ...acceptPostbox(fields, postboxId), earlierStamp }));
+  if (postbox.photoPath !== fields.photoPath) releasePictures([postbox.photoPath], postboxId);
 }
 
 export function unlockList(postboxId: string) {

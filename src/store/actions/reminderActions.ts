@@ -11,6 +11,7 @@ import { useFamily } from "../familyStore";
 import { requireParent } from "../parentGate";
 import { SETTINGS_KEY } from "../persistence/storageKeys";
 import { isUnreadable, saveRecords } from "../persistence/storedRecords";
+import { refreshToday } from "../todayStore";
 import { showToast } from "../ui/toastStore";
 
 export const useReminders = create(() => ({ isDenied: false }));
@@ -52,6 +53,7 @@ export const rescheduleReminders = () =>
 
 export async function chooseReminders(reminderMode: ReminderMode) {
   requireParent();
+  refreshToday();
   const settings = { ...useFamily.getState().settings, reminderMode };
   void saveRecords({ [SETTINGS_KEY]: settings });
   useFamily.setState({ settings });

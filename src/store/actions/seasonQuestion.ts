@@ -1,39 +1,51 @@
-/** Asks a parent before the next Christmas starts, saying what it will clear. */
+/** What a parent is asked before the next Christmas starts, and told after going back from it. */
 import { joinNames } from "@/src/domain/text";
+import { onLeavingApp } from "@/src/services/appStateService";
 
-import { askForParent, isParentModeOpen } from "../parentGate";
+import { returnToComingChristmas } from "./earlyStartActions";
 import { planNextChristmas, startNextChristmas } from "./seasonActions";
-import { showDialog } from "../ui/dialogStore";
+import { dismissDialog, showDialog } from "../ui/dialogStore";
 import { showToast } from "../ui/toastStore";
 
 /** `keepDraftOf` is the postbox whose draft is under Review. */
 export async function askToStartChristmas(keepDraftOf?: string) {
   const plan = await planNextChristmas(keepDraftOf);
-  const { from, season, isEarly, losingWords, canEmptyLists } = plan;
+  if (!plan) return;
+  const { from, season, isEarly, losingWords, canFreshenLists } = plan;
   const nicknames = losingWords.map(({ nickname }) => nickname);
-  // On a child's screen, the child would otherwise be the only one to see that warning.
-  const needsWitness = nicknames.length > 0 && !isParentModeOpen();
-  if (needsWitness && !(await askForParent(`See what Christmas ${season} will clear`))) return;
 
   const paragraphs = [
-    isEarly && `Christmas ${from} is not over yet. New letters would go under ${season}.`,
-    "Letters and Advent doors start afresh. Wishes and sealed letters stay.",
-    keepDraftOf !== undefined && "This letter stays too.",
+    isEarly &&
+      `Christmas ${from} is not over yet. New letters would go under ${season}. You can go back until it is.`,
+    canFreshenLists
+      ? `Letters and Advent doors start afresh. With fresh lists too, ${isEarly ? "sealed" : "last year's"} wishes stay in their letters.`
+      : "Letters and Advent doors start afresh. Wishes and sealed letters stay.",
+    keepDraftOf !== undefined && "This letter stays.",
     nicknames.length > 0 && `What ${joinNames(nicknames)} wrote but did not seal will be cleared.`,
-    canEmptyLists && "Empty lists keep any unsealed wishes.",
   ];
-  const isDestructive = isEarly || nicknames.length > 0;
+  const choices = [
+    ...(canFreshenLists ? [{ label: "Start fresh lists", freshensLists: true }] : []),
+    { label: `Start ${season}`, freshensLists: false },
+  ];
+  // Whoever picks the device up next may be a child.
+  const stopWatching = onLeavingApp(dismissDialog);
   const choice = await showDialog({
     title: `Start Christmas ${season}?`,
     message: paragraphs.filter(Boolean).join("\n\n"),
-    choices: [
-      { label: `Start ${season}`, isDestructive, emptiesLists: false },
-      ...(canEmptyLists
-        ? [{ label: "Start with empty lists", isDestructive: true, emptiesLists: true }]
-        : []),
-    ],
+    choices,
+    advisesFirstChoice: !isEarly,
     dismissLabel: "Cancel",
-  });
+  }).finally(stopWatching);
   if (choice && (await startNextChristmas(plan, choice)))
     showToast(`Christmas ${season} has started`);
+}
+
+export async function goBackToComingChristmas() {
+  const outcome = await returnToComingChristmas();
+  if (!outcome) return;
+  const title = `It is Christmas ${outcome.season} again`;
+  const nicknames = outcome.mustSealAgain.map(({ nickname }) => nickname);
+  if (nicknames.length === 0) return showToast(title);
+  const message = `${joinNames(nicknames)} must seal again for Christmas ${outcome.season}. Every sealed letter is kept.`;
+  void showDialog({ title, message, choices: [], dismissLabel: "OK" });
 }

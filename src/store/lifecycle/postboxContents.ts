@@ -1,5 +1,8 @@
 /** Reads a postbox's wishes, draft and doors when it is first opened. */
-import { findPostbox, useFamily, type PostboxContents } from "../familyStore";
+import type { PostboxContents } from "@/src/domain/records";
+import { isChangedSinceSeal } from "@/src/domain/sinceSeal";
+
+import { everySealOf, findPostbox, useFamily } from "../familyStore";
 import { decodeDoors, decodeDraft, decodeWishes } from "../persistence/decoding";
 import { doorsKey, draftKey, wishesKey } from "../persistence/storageKeys";
 import * as records from "../persistence/storedRecords";
@@ -22,12 +25,15 @@ async function readWishes(postboxId: string) {
 
 async function readDraft(postboxId: string) {
   const draft = await records.loadRecord(draftKey(postboxId), decodeDraft, "This letter");
-  return { draft: draft?.body ?? "" };
+  // A new season leaves a draft that it cannot read. Only words that were never sealed carry over.
+  const season = findPostbox(useFamily.getState(), postboxId)?.season ?? 0;
+  const isSpent =
+    draft && draft.season < season && !isChangedSinceSeal(draft, everySealOf(postboxId));
+  return { draft: isSpent ? null : draft };
 }
 
 async function readDoors(postboxId: string) {
-  const doors = await records.loadRecord(doorsKey(postboxId), decodeDoors, "This calendar");
-  return { openedDoors: doors?.openedDoors ?? [] };
+  return { doors: await records.loadRecord(doorsKey(postboxId), decodeDoors, "This calendar") };
 }
 
 async function readContents(postboxId: string) {

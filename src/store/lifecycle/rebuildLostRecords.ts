@@ -1,8 +1,9 @@
 /** Settings and postboxes can be worked out again from the keys that belong to them. */
 import { DEFAULT_AVATAR } from "@/src/domain/avatars";
 import { seasonAt } from "@/src/domain/christmasDates";
+import { isSameList } from "@/src/domain/frozenWishes";
 import type { Postbox, Settings } from "@/src/domain/records";
-import { isAsSealed } from "@/src/domain/seasons";
+import { isChangedSinceSeal } from "@/src/domain/sinceSeal";
 import { now } from "@/src/services/clockService";
 
 import { freshSettings } from "../familyStore";
@@ -17,22 +18,28 @@ function saveRebuilt(key: string, record: unknown) {
 
 function rebuildSettings(postboxes: Postbox[]) {
   const newestLetter = keys.letterIndexOf(records.storedKeys())[0];
+  const startedEarly = keys.earlyStartsAmong(records.storedKeys()).map(({ season }) => season + 1);
   const currentSeason =
-    postboxes[0]?.season ?? Math.max(seasonAt(now()), newestLetter?.season ?? 0);
+    postboxes[0]?.season ?? Math.max(seasonAt(now()), newestLetter?.season ?? 0, ...startedEarly);
   const settings = { ...freshSettings(currentSeason), setupComplete: true };
   saveRebuilt(keys.SETTINGS_KEY, settings);
   return settings;
 }
 
 async function rebuildPostbox(id: string, season: number, others: Postbox[]): Promise<Postbox> {
-  const newest = keys.letterIndexOf(records.storedKeys()).find((entry) => entry.postboxId === id);
+  const seals = keys.letterIndexOf(records.storedKeys()).filter((entry) => entry.postboxId === id);
+  const [newest] = seals;
   const [letter, draft, wishes] = await Promise.all([
     newest && records.peekRecord(newest.key, decodeLetter),
     records.peekRecord(keys.draftKey(id), decodeDraft),
     records.peekRecord(keys.wishesKey(id), decodeWishes),
   ]);
   // A list or letter that has changed since its seal had been unlocked.
-  const isSealed = letter?.season === season && isAsSealed(letter, draft?.body ?? "", wishes ?? []);
+  const isSealed =
+    letter?.season === season &&
+    draft !== null &&
+    !isChangedSinceSeal(draft, seals) &&
+    isSameList(letter.wishSnapshot, wishes ?? []);
   const isFree = (nickname: string) => others.every((box) => box.nickname !== nickname);
   const numbered = [...others, null].map((_, index) => `Postbox ${index + 1}`);
   return {

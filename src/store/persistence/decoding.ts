@@ -34,11 +34,17 @@ function eachOnce<Value extends { id: string }>(isGood: shapes.Shape<Value>, jso
 export const decodeSettings = (json: unknown) => one(shapes.isSettings, json);
 export const decodePostboxes = (json: unknown) => eachOnce(shapes.isPostbox, json);
 export const decodeWishes = (json: unknown) => eachOnce(shapes.isWish, json);
-export const decodeDraft = (json: unknown) => one(shapes.isDraft, json);
+export const decodePostboxState = (json: unknown) => one(shapes.isPostboxState, json);
 export const decodeDoors = (json: unknown) => one(shapes.isDoorProgress, json);
 export const decodeJournal = (json: unknown) => one(shapes.isJournal, json);
 export const decodeInterruptedWish = (json: unknown) => one(shapes.isInterruptedWish, json);
 export const decodeInterruptedPostbox = (json: unknown) => one(shapes.isInterruptedPostbox, json);
+
+/** If only its record of the app's sentences is damaged, every word becomes the child's. */
+export function decodeDraft(json: unknown) {
+  if (shapes.isDraft(json) || typeof json !== "object") return one(shapes.isDraft, json);
+  return { ...one(shapes.isDraft, { ...json, appWords: undefined }), isWhole: false };
+}
 
 export function decodeLetter(json: unknown): Decoded<SealedLetter> {
   if (!shapes.isLetterHead(json)) return { value: null, isWhole: false };
@@ -50,15 +56,12 @@ export function decodeLetter(json: unknown): Decoded<SealedLetter> {
   };
 }
 
-const decodeItsWishes = (json: unknown) =>
-  decodeWishes(typeof json === "object" && json !== null && "wishes" in json && json.wishes);
-
 /** The records that can refer to a picture, by the first word of their keys. */
 const DECODERS: Record<string, Decoder<unknown>> = {
   postboxes: decodePostboxes,
   wishes: decodeWishes,
   letter: decodeLetter,
-  earlyStart: decodeItsWishes,
+  earlyStart: decodePostboxState,
 };
 
 /** False if damage may have taken a picture's name out of the text. */

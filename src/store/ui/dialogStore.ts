@@ -10,6 +10,8 @@ type Question<Choice> = {
   message?: string;
   illustration?: ReactNode;
   choices: Choice[];
+  /** Makes it the boldest button, which is otherwise the one that changes nothing. */
+  advisesFirstChoice?: boolean;
   dismissLabel: string;
   dismissIcon?: DialogChoice["icon"];
 };

@@ -90,3 +90,8 @@ test("the calendar has 24 different entries of all three kinds, and promises not
   );
   expect(adventContent.filter(({ text }) => /santa|present|gift|buy/i.test(text))).toEqual([]);
 });
+
+test("each door that has a child cut something asks a grown-up to help", () => {
+  const cutting = adventContent.filter(({ text }) => /\b(cut|snip)/i.test(text));
+  expect(cutting.map(({ text }) => text.includes("Ask a grown-up"))).toEqual([true, true]);
+});

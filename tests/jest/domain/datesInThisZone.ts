@@ -2,7 +2,7 @@
 import { readFileSync } from "node:fs";
 
 import * as dates from "@/src/domain/christmasDates";
-import { doorState } from "@/src/domain/seasons";
+import { doorState } from "@/src/domain/doors";
 
 const answers = JSON.parse(readFileSync(0, "utf8")).map((instant) => {
   const now = new Date(instant);

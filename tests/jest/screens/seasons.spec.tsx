@@ -3,36 +3,13 @@ import { act, screen } from "@testing-library/react-native";
 
 import { isParentModeOpen } from "@/src/store/parentGate";
 
-import { storedFamily } from "../../support/storedFamily";
-import { failAfter, phone } from "../fakes/phone";
+import { failAfter, phone, setAppState } from "../fakes/phone";
 import { family, storedRecords, toasts } from "../family";
+import { addToy, button, openCalendar, pressAll, returnOn, write } from "./familySteps";
 import { press, startApp, type, wait } from "./phoneScreens";
 
 const PIP = { nickname: "Pip", draft: "Last year's words", wishes: [{ title: "Bike" }] };
 const SEALED_PIP = { ...PIP, sealed: true };
-
-function returnOn(date, children) {
-  if (children) phone.storage = new Map(Object.entries(storedFamily(children)));
-  else screen.unmount();
-  jest.setSystemTime(new Date(date));
-  return startApp();
-}
-
-const button = (name) => screen.queryByRole("button", { name });
-const pressAll = async (...names) => {
-  for (const name of names) await press(name);
-};
-
-async function write(nickname, words) {
-  await press(`${nickname}, Writing`);
-  await press("Letter", "tab");
-  type("Your letter", words);
-}
-
-async function openCalendar() {
-  await press(/^Pip, /);
-  await press("Calendar", "tab");
-}
 
 test("a child who was still Writing seals under this year's Christmas, from Review", async () => {
   await returnOn("2028-11-18T12:00", [PIP]);
@@ -60,7 +37,8 @@ test("the draft under Review is kept whenever it was written, and a sibling's lo
 test("the picker offers the coming Christmas, through the prompt, and opens no Parent Mode", async () => {
   await returnOn("2028-11-18T12:00", [SEALED_PIP]);
   phone.unlockAnswers = ["user_cancel"];
-  await pressAll("Start Christmas 2028", "Start 2028");
+  await press("Start Christmas 2028");
+  expect(button("Start fresh lists")).toBeNull();
   expect(button("Pip, Sealed")).toBeOnTheScreen();
   await pressAll("Start Christmas 2028", "Start 2028");
   expect(button("Pip, Writing")).toBeOnTheScreen();
@@ -146,7 +124,7 @@ test("a family that sets up on 28 December finds the doors shut until the next o
 
 test.each([
   ["Start 2028", ["Bike", "Kite", "Drum"]],
-  ["Start with empty lists", ["Kite"]],
+  ["Start fresh lists", ["Kite"]],
 ])("%s leaves %j", async (choice, titles) => {
   const wishes = [{ title: "Bike" }, { title: "Kite" }, { title: "Drum" }];
   await returnOn("2028-11-18T12:00", [{ ...SEALED_PIP, wishes }]);
@@ -198,4 +176,108 @@ test("on a full disk, no screen says Sealed and no season is announced", async (
   await press("Try again");
   expect(button("Pip, Sealed")).toBeOnTheScreen();
   expect(storedRecords("letter:")).toMatchObject([{ season: 2028 }]);
+});
+
+test("the question leads with fresh lists, and says where last year's wishes stay", async () => {
+  await returnOn("2028-11-18T12:00", [SEALED_PIP]);
+  await press("Start Christmas 2028");
+  expect(screen.getByText(/last year's wishes stay in their letters/)).toBeOnTheScreen();
+  const [fresh, ...others] = screen.getAllByRole("button", {
+    name: /^(Start (fresh lists|2028)|Cancel)$/,
+  });
+  expect(fresh).toHaveAccessibleName("Start fresh lists");
+  expect(fresh).toHaveStyle({ backgroundColor: "#2C3E50" });
+  expect(others).toHaveLength(2);
+  for (const other of others) expect(other).toHaveStyle({ backgroundColor: "#FFFFFF" });
+});
+
+test("a question that a parent left open is not a child's to answer", async () => {
+  await returnOn("2028-11-18T12:00", [SEALED_PIP]);
+  await press("Start Christmas 2028");
+  await act(async () => setAppState("background", "active"));
+  await wait();
+  expect(button("Start fresh lists")).toBeNull();
+
+  await press("Start Christmas 2028");
+  await wait(5 * 60_000);
+  phone.unlockAnswers = ["user_cancel"];
+  await press("Start fresh lists");
+  expect(family().settings.currentSeason).toBe(2027);
+});
+
+test.each(["2028-11-18T12:00", "2027-11-01T12:00"])(
+  "a toy picked again since the seal, on %s, stays on a fresh list",
+  async (date) => {
+    const wishes = [{ title: "Books", picturePath: "toy:books" }];
+    await returnOn(date, [{ ...SEALED_PIP, wishes }]);
+    const [sealed] = storedRecords("wishes:")[0];
+    await pressAll("Parent", /^Pip, /, "Unlock List", "Back", "Lock", /^Pip, /);
+    await addToy("Books");
+    await returnOn("2028-11-19T12:00");
+    await pressAll("Start Christmas 2028", "Start fresh lists");
+    expect(storedRecords("wishes:")[0]).toMatchObject([
+      { title: "Books", id: expect.not.stringContaining(sealed.id) },
+    ]);
+  },
+);
+
+test.each(["Wishes", "Letter", "Countdown", "Calendar"])(
+  "a sealed child's %s tab offers the next Christmas",
+  async (tab) => {
+    await returnOn("2028-11-18T12:00", [SEALED_PIP]);
+    await press("Pip, Sealed");
+    await press(tab, "tab");
+    await pressAll("Start Christmas 2028", "Start fresh lists");
+    await press("Letter", "tab");
+    expect(screen.getByLabelText("Your letter")).toHaveDisplayValue("");
+    expect(phone.prompts).toBe(1);
+  },
+);
+
+test("last year's doors are shut in the next December, before its season is started", async () => {
+  const openDoors = () => screen.queryAllByHintText("Opened").length;
+  await returnOn("2027-12-24T12:00", [SEALED_PIP]);
+  await openCalendar();
+  await pressAll("Door 3", "Close", "Door 10", "Close");
+  expect(openDoors()).toBe(2);
+  await returnOn("2028-12-10T12:00");
+  await openCalendar();
+  expect(openDoors()).toBe(0);
+  await pressAll("Door 10", "Close");
+  await returnOn("2028-12-11T12:00");
+  await openCalendar();
+  expect(openDoors()).toBe(1);
+});
+
+test.each([
+  [SEALED_PIP, ""],
+  [PIP, PIP.draft],
+])(
+  "of a draft that a new season could not read, only unsealed words are kept (%#)",
+  async (child, kept) => {
+    await returnOn("2028-11-18T12:00", [child]);
+    phone.unreadableKeys.add(`santa:draft:${family().postboxes[0].id}`);
+    await pressAll("Start Christmas 2028", "Start 2028");
+    phone.unreadableKeys.clear();
+    await returnOn("2028-11-19T12:00");
+    await press("Pip, Writing");
+    await press("Letter", "tab");
+    expect(screen.getByLabelText("Your letter")).toHaveDisplayValue(kept);
+  },
+);
+
+test.each([
+  ["2027-12-19T17:00", "Weekly", undefined],
+  ["2027-12-19T18:30", "Weekly", "Sunday"],
+  ["2027-12-20T12:00", "Weekly", "Sunday"],
+  ["2027-12-20T12:00", "Daily", undefined],
+  ["2027-12-25T12:00", "Daily", "evening"],
+  ["2027-12-26T12:00", "Weekly", undefined],
+])("on %s, %s says that no %s is left", async (date, mode, what) => {
+  await returnOn(date, [PIP]);
+  await pressAll("Parent", "Reminders");
+  await press(mode, "radio");
+  expect(screen.queryByText(/^No \w+ is left .*this year/)?.props.children.split(" ")[1]).toBe(
+    what,
+  );
 });

@@ -1,13 +1,15 @@
+import { returnToComingChristmas } from "@/src/store/actions/earlyStartActions";
 import { deleteAllData } from "@/src/store/actions/familyDeletion";
 import { saveDraft, sealLetter } from "@/src/store/actions/letterActions";
 import { unlockList } from "@/src/store/actions/postboxActions";
 import { deletePostbox } from "@/src/store/actions/postboxDeletion";
 import { planNextChristmas, startNextChristmas } from "@/src/store/actions/seasonActions";
+import { deleteWish } from "@/src/store/actions/wishActions";
 import { useWaitingChanges } from "@/src/store/persistence/waitingChanges";
 import { flushWrites } from "@/src/store/persistence/writeQueue";
 
 import asyncStorage from "../fakes/asyncStorage";
-import { failAfter, phone } from "../fakes/phone";
+import { failAfter, isAndroid, phone } from "../fakes/phone";
 import {
   addPictureWish,
   everythingVisible,
@@ -18,6 +20,7 @@ import {
   replacePicture,
   settle,
   snapshotDisk,
+  storedRecords,
   toasts,
   startChristmas,
 } from "../family";
@@ -30,10 +33,23 @@ const OPERATIONS = {
   "picture replacement": ({ juno }) => replacePicture(juno, family().contents[juno].wishes[0]),
   "Delete Postbox": ({ pip }) => deletePostbox(pip, "Pip"),
   "Start Next Christmas": () => startChristmas(),
-  "Start Next Christmas with empty lists": async () =>
-    startNextChristmas(await planNextChristmas(), { emptiesLists: true }),
+  "Start Next Christmas with fresh lists": async () =>
+    startNextChristmas(await planNextChristmas(), { freshensLists: true }),
   "Delete All Data": () => deleteAllData(),
 };
+
+const AFTER_EARLY_START = {
+  "going back from an early start": () => returnToComingChristmas(),
+  "Delete Postbox after an early start": ({ juno }) => deletePostbox(juno, "Juno"),
+  "Delete All Data after an early start": () => deleteAllData(),
+};
+
+/** Juno's drum and its picture are then held only by what the start kept. */
+async function startEarly({ juno }) {
+  await startNextChristmas(await planNextChristmas(), { freshensLists: true });
+  deleteWish(juno, family().contents[juno].wishes[0].id);
+  await settle();
+}
 
 /** What the next launch finds. Ids made by the operation differ from run to run. */
 async function stateAfterRelaunch(knownText) {
@@ -50,11 +66,12 @@ async function stateAfterRelaunch(knownText) {
   return state.replace(/\b[a-z0-9]{20}\b/g, (id) => (knownText.includes(id) ? id : "new"));
 }
 
-describe.each(Object.entries(OPERATIONS))("%s", (_name, operate) => {
+describe.each(Object.entries({ ...OPERATIONS, ...AFTER_EARLY_START }))("%s", (name, operate) => {
   let run, before, after, steps, stateNow;
 
   beforeEach(async () => {
     const ids = await settledFamily();
+    if (name in AFTER_EARLY_START) await startEarly(ids);
     const restoreDisk = snapshotDisk();
     stateNow = stateAfterRelaunch.bind(null, JSON.stringify([...phone.storage]));
     run = async (step, mode) => {
@@ -125,7 +142,7 @@ describe.each(Object.entries(OPERATIONS))("%s", (_name, operate) => {
 
 test("the repair at launch can itself be cut off, or meet a disk that is still full", async () => {
   const { juno } = await settledFamily();
-  failAfter(1, "cut off");
+  failAfter(isAndroid ? 1 : 2, "cut off");
   await sealLetter(juno);
   await settle();
   const restoreDisk = snapshotDisk();
@@ -140,9 +157,14 @@ test("the repair at launch can itself be cut off, or meet a disk that is still f
   }
 });
 
+async function startOnTime(keepDraftOf) {
+  jest.setSystemTime(new Date(2028, 10, 20));
+  await startNextChristmas(await planNextChristmas(keepDraftOf));
+}
+
 test.each([
   ["seal", sealLetter, { status: "sealed", letters: { length: 1 } }],
-  ["new season", async (id) => startNextChristmas(await planNextChristmas(id)), { season: 2028 }],
+  ["new season", startOnTime, { season: 2028 }],
 ])(
   "a %s whose long journal fails to go is found whole, with no warning",
   async (_what, act, done) => {
@@ -170,3 +192,26 @@ test.each([
     expect(postboxes[1]).toMatchObject({ ...done, draft });
   },
 );
+
+test.each([
+  ["its postbox", ({ juno }) => deletePostbox(juno, "Juno"), 1],
+  ["Delete All Data", () => deleteAllData(), 0],
+  [
+    "the end of that Christmas",
+    () => {
+      jest.setSystemTime(new Date(2027, 11, 26));
+      return relaunch();
+    },
+    0,
+  ],
+])("what an early start kept goes with %s, pictures too", async (_, end, recordsLeft) => {
+  const ids = await settledFamily();
+  const [{ picturePath }] = family().contents[ids.juno].wishes;
+  await startEarly(ids);
+  expect(filesIn("documents/")).toContain(picturePath);
+  await end(ids);
+  await settle();
+  expect(filesIn("documents/")).not.toContain(picturePath);
+  expect([...phone.storage.values()].join()).not.toContain("Drum");
+  expect(storedRecords("earlyStart:")).toHaveLength(recordsLeft);
+});

@@ -172,7 +172,7 @@ test("what could not be read is neither overwritten nor sealed, until a later re
   phone.unreadableKeys.clear();
   await openPostbox(juno);
   expect(family().contents[juno]).toMatchObject({
-    draft: "Dear Santa",
+    draft: { body: "Dear Santa" },
     wishes: [{ title: "Drum" }],
   });
 });
@@ -235,12 +235,12 @@ test("a long value survives a failed write of a short one", async () => {
   saveDraft(juno, "Short");
   await relaunch();
   await openPostbox(juno);
-  expect([family().contents[juno].draft, toasts]).toEqual([long, []]);
+  expect([family().contents[juno].draft.body, toasts]).toEqual([long, []]);
 
   saveDraft(juno, "Short");
   await relaunch();
   await openPostbox(juno);
-  expect([family().contents[juno].draft, toasts]).toEqual(["Short", []]);
+  expect([family().contents[juno].draft.body, toasts]).toEqual(["Short", []]);
 });
 
 test("Delete All Data removes set-aside copies, cached pictures and waiting writes", async () => {
@@ -394,13 +394,14 @@ test("each field of each record is checked", async () => {
     expect(decode(wrap(record)).isWhole).toBe(true);
     for (const field of Object.keys(record)) {
       const isFreeText = /^(nickname|title|note|body|link)$/.test(field);
+      const isAdded = /^(stamp|earlierStamp|sealsBefore|openedIn|isTitleTyped)$/.test(field);
       const wrong = [
-        undefined,
+        ...(isAdded ? [] : [undefined]),
         {},
         1.5,
         [0],
         ...(isFreeText ? [] : ["../?"]),
-        ...(/Path|link|avatarId/.test(field) ? [] : [null]),
+        ...(/Path|link|avatarId|earlierStamp/.test(field) ? [] : [null]),
       ];
       const accepted = wrong.filter((it) => decode(wrap({ ...record, [field]: it })).isWhole);
       expect([kind, field, accepted]).toEqual([kind, field, []]);

@@ -234,6 +234,8 @@ test.each([
 
 test("a deletion is not reported while a stuck change's journal has that child's words", async () => {
   saveDraft(juno, "Juno's own words");
+  jest.setSystemTime(new Date(2028, 10, 20));
+  await unlockParentMode();
   const plan = await planNextChristmas(juno);
   await settle();
   failAfter(isAndroid ? 1 : 2, "full");

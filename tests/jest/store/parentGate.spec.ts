@@ -6,11 +6,7 @@ import { createPostbox, editPostbox, unlockList } from "@/src/store/actions/post
 import { deletePostbox } from "@/src/store/actions/postboxDeletion";
 import { chooseReminders } from "@/src/store/actions/reminderActions";
 import { openSealedLetter, sendCopy } from "@/src/store/actions/sealedLetterActions";
-import {
-  planNextChristmas,
-  returnToComingChristmas,
-  startNextChristmas,
-} from "@/src/store/actions/seasonActions";
+import { planNextChristmas, startNextChristmas } from "@/src/store/actions/seasonActions";
 import { addWish } from "@/src/store/actions/wishActions";
 import {
   isParentModeOpen,
@@ -21,18 +17,10 @@ import {
 } from "@/src/store/parentGate";
 
 import { isAndroid, phone, setAppState } from "../fakes/phone";
-import {
-  family,
-  importPhoto,
-  postboxFields,
-  settle,
-  storedRecords,
-  wishFields,
-  startChristmas,
-} from "../family";
+import { family, importPhoto, postboxFields, settle, storedRecords, wishFields } from "../family";
 import { settledFamily } from "./settledFamily";
 
-let pip, juno;
+let pip, juno, plan;
 
 const PARENT_ACTIONS = {
   "Create Postbox": async () => createPostbox(postboxFields("New")),
@@ -43,8 +31,7 @@ const PARENT_ACTIONS = {
   "opening a link": () => openWishLink("https://shop.example/"),
   Reminders: () => chooseReminders("off"),
   "Delete Postbox": () => deletePostbox(pip, "Pip"),
-  "Start Next Christmas": () => startChristmas(),
-  "the way back from an early start": () => returnToComingChristmas(),
+  "Start Next Christmas": () => startNextChristmas(plan),
   "Delete All Data": () => deleteAllData(),
 };
 
@@ -58,6 +45,7 @@ const ENDINGS = {
 
 beforeEach(async () => {
   ({ pip, juno } = await settledFamily());
+  plan = await planNextChristmas();
   onLeavingApp(lockParentMode);
 });
 
@@ -161,7 +149,6 @@ test("a lockout is explained, and opens nothing", async () => {
 });
 
 test("asking twice for the next Christmas moves one year", async () => {
-  const plan = await planNextChristmas();
   await Promise.all([startNextChristmas(plan), startNextChristmas(plan)]);
   await startNextChristmas(plan);
   expect(family().settings.currentSeason).toBe(2028);

@@ -233,7 +233,11 @@ test.each([
     "a wish kept by an early start",
     () => {
       const wishes = [{ ...whole.postboxes[0].wishes[0], picturePath: "only.webp" }];
-      phone.storage.set(`santa:earlyStart:${pip}:2027`, JSON.stringify({ wishes }));
+      phone.storage.set(
+        `santa:earlyStart:${pip}:2027`,
+        JSON.stringify({ status: "writing", draft: null, doors: null, wishes }),
+      );
+      editJson("santa:settings", (settings) => ({ ...settings, currentSeason: 2028 }));
     },
   ],
 ])(

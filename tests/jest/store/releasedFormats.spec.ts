@@ -1,19 +1,23 @@
-/** A family stored in each format that has shipped. These fixtures are never edited. */
-import { readdirSync, readFileSync } from "node:fs";
+import { sheetOfDraft } from "@/src/domain/letters/sheet";
+import { stampOf } from "@/src/domain/letters/stamps";
+import { editPostbox, unlockList } from "@/src/store/actions/postboxActions";
+import { planNextChristmas, startNextChristmas } from "@/src/store/actions/seasonActions";
 
+import { restoreFamilyOf } from "../../support/releasedFamilies";
 import { phone } from "../fakes/phone";
-import { everythingVisible, filesIn, filesReferredToBy, relaunch, toasts } from "../family";
+import {
+  everythingVisible,
+  filesIn,
+  filesReferredToBy,
+  postboxFields,
+  relaunch,
+  storedRecords,
+  toasts,
+  writeAndSeal,
+} from "../family";
 
-const FOLDER = "tests/fixtures/format-1";
-
-test("a family stored in format 1 opens whole", async () => {
-  const records = Object.entries(JSON.parse(readFileSync(`${FOLDER}/records.json`, "utf8")));
-  const pictures = readdirSync(`${FOLDER}/pictures`).sort();
-  phone.storage = new Map(records);
-  phone.folders.add("documents/pictures");
-  for (const name of pictures)
-    phone.files.set(`documents/pictures/${name}`, readFileSync(`${FOLDER}/pictures/${name}`));
-
+test("a family stored by 1.0.0 opens whole", async () => {
+  const { records, pictures } = restoreFamilyOf("1.0.0");
   await relaunch();
   const visible = await everythingVisible();
   const stored = (kind) =>
@@ -52,4 +56,56 @@ test("a family stored in format 1 opens whole", async () => {
     expect.arrayContaining(stored("wishes:")),
   );
   expect([filesIn("documents/"), filesReferredToBy(visible)]).toEqual([pictures, pictures]);
+});
+
+describe("a family stored by 1.1.0", () => {
+  let records, pictures, pip, juno;
+
+  beforeEach(async () => {
+    jest.setSystemTime(new Date(2027, 11, 6, 12));
+    ({ records, pictures } = restoreFamilyOf("1.1.0"));
+    await relaunch();
+    [pip, juno] = (await everythingVisible()).postboxes;
+  });
+
+  test("opens whole, and nothing is rewritten", () => {
+    expect([toasts, [...phone.storage], filesIn("documents/")]).toEqual([[], records, pictures]);
+    expect([pip, juno]).toMatchObject(storedRecords("postboxes")[0]);
+    expect(pip).toMatchObject({
+      avatarKind: "photo",
+      openedDoors: [1, 3],
+      letters: storedRecords("letter:"),
+    });
+    expect(pip.letters[0].body).toMatch(/^Deer Santer/);
+    expect([juno.wishes, pip.wishes]).toEqual(storedRecords("wishes:"));
+    expect([juno.draft, pip.draft]).toEqual(storedRecords("draft:").map(({ body }) => body));
+  });
+
+  test("has a composed draft that is the child's own now", () => {
+    const { body } = sheetOfDraft(juno, storedRecords("draft:")[0], []);
+    expect(`${body}\n\nMy happiest memory this year is `).toBe(juno.draft);
+  });
+
+  test.each([false, true])(
+    "keeps its letters' stamp after new avatars (sealed first: %s)",
+    async (sealsFirst) => {
+      unlockList(pip.id);
+      if (sealsFirst) await writeAndSeal(pip.id, "Third");
+      editPostbox(pip.id, postboxFields("Pip"));
+      editPostbox(pip.id, { ...postboxFields("Pip"), avatarId: "bell" });
+      await relaunch();
+      const [after] = (await everythingVisible()).postboxes;
+      expect(after.letters.map((letter) => stampOf(letter, after).photoPath)).toEqual(
+        Array(sealsFirst ? 3 : 2).fill(pip.photoPath),
+      );
+      expect(filesIn("documents/")).toEqual(pictures);
+    },
+  );
+
+  test("starts fresh lists, and only what was sealed goes", async () => {
+    const plan = await planNextChristmas();
+    expect(plan.losingWords).toMatchObject([{ nickname: "Juno" }]);
+    await startNextChristmas(plan, { freshensLists: true });
+    expect(storedRecords("wishes:")).toEqual([juno.wishes, []]);
+  });
 });

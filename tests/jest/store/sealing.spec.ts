@@ -44,6 +44,7 @@ test("a seal prompts even in Parent Mode, keeps one frozen copy, and ends Parent
       id: expect.any(String),
       postboxId: pip,
       nickname: "Pip",
+      stamp: { avatarId: "deer", photoPath: null },
       season: 2027,
       body: "Dear Santa\nHello",
       wishSnapshot: [
@@ -95,7 +96,7 @@ test("an import that finishes after the seal changes nothing, and leaves no file
 test("a second seal adds a letter, and the first keeps the nickname of its day", async () => {
   await writeAndSeal(pip, "First");
   unlockList(pip);
-  expect(family().contents[pip].draft).toBe("First");
+  expect(family().contents[pip].draft.body).toBe("First");
   editPostbox(pip, postboxFields("Pippa"));
   await writeAndSeal(pip, "Second");
   expect(storedRecords("letter:")).toMatchObject([

@@ -3,16 +3,13 @@ import * as fc from "fast-check";
 
 import { Refusal } from "@/src/domain/refusal";
 import { openDoor } from "@/src/store/actions/doorActions";
+import { returnToComingChristmas } from "@/src/store/actions/earlyStartActions";
 import { saveDraft, sealLetter } from "@/src/store/actions/letterActions";
 import { unlockList } from "@/src/store/actions/postboxActions";
 import { chooseReminders } from "@/src/store/actions/reminderActions";
-import {
-  planNextChristmas,
-  returnToComingChristmas,
-  startNextChristmas,
-} from "@/src/store/actions/seasonActions";
+import { planNextChristmas, startNextChristmas } from "@/src/store/actions/seasonActions";
 import { askToStartChristmas } from "@/src/store/actions/seasonQuestion";
-import { addWish } from "@/src/store/actions/wishActions";
+import { addWish, toggleFavourite } from "@/src/store/actions/wishActions";
 import { keptLetterOf } from "@/src/store/familyStore";
 import { openPostbox } from "@/src/store/lifecycle/postboxContents";
 import { unlockParentMode } from "@/src/store/parentGate";
@@ -45,13 +42,27 @@ const seen = new Proxy({}, { get: (counts, name) => counts[name] ?? 0 });
 
 const orRefused = (work) =>
   work.catch((error) => {
-    expect(error).toBeInstanceOf(Refusal);
+    if (!(error instanceof Refusal)) throw error;
     return "refused";
   });
 
+/** By postbox, the ids of the wishes made or changed since its last seal. */
+let sinceSeal;
+
+const everyRecord = () =>
+  Object.fromEntries([...phone.storage].map(([key, text]) => [key, JSON.parse(text)]));
+
 const ACTIONS = {
   write: async ({ id, text }) => saveDraft(id, text),
-  wish: async ({ id, text }) => addWish(id, wishFields(text)),
+  // Few titles, so that a wish is often just like one that was sealed.
+  wish: async ({ id, n }) => void sinceSeal[id].add(addWish(id, wishFields(`Toy ${n % 3}`))),
+  async starTwice({ id }) {
+    for (const wish of family().contents[id].wishes.slice(0, 1)) {
+      toggleFavourite(id, wish.id);
+      toggleFavourite(id, wish.id);
+      sinceSeal[id].add(wish.id);
+    }
+  },
   unlock: async ({ id }) => unlockList(id),
   remind: ({ n }) => chooseReminders(["daily", "weekly", "daily", "off"][n % 4]),
   setClock: async ({ jump }) => moveClock(jump),
@@ -66,6 +77,7 @@ const ACTIONS = {
     if (isOver) expect(outcome).toBe("refused");
     seen[isOver ? "seals refused" : "seals tried"] += 1;
     if (outcome !== true) return;
+    sinceSeal[id].clear();
     const { key } = keptLetterOf(
       family(),
       family().postboxes.find((box) => box.id === id),
@@ -89,7 +101,7 @@ const ACTIONS = {
     await settle();
     const { message, choices, answer } = useDialog.getState().open;
     const season = Math.max(from + 1, comingChristmas());
-    expect(choices[0].label).toBe(`Start ${season}`);
+    expect(choices.at(-1).label).toBe(`Start ${season}`);
     moveClock(jump);
     answer(n % 2 ? 0 : choices.length - 1);
     await asking;
@@ -100,6 +112,23 @@ const ACTIONS = {
     seen[from >= comingChristmas() ? "early starts" : "starts"] += 1;
     if (season > from + 1) seen["gaps"] += 1;
     return message;
+  },
+
+  async startEarlyAndGoBack({ n }) {
+    if (family().settings.currentSeason !== comingChristmas()) return;
+    await relaunch();
+    const before = everyRecord();
+    for (let starts = 0; starts <= n % 3; starts += 1) {
+      await startNextChristmas(await planNextChristmas(), {
+        freshensLists: (n >> starts) % 2 === 0,
+      });
+      await relaunch();
+    }
+    expect(family().settings.currentSeason).toBe(comingChristmas() + 1 + (n % 3));
+    expect(await returnToComingChristmas()).toMatchObject({ mustSealAgain: [] });
+    await relaunch();
+    expect(everyRecord()).toEqual(before);
+    seen["early starts undone"] += 1;
   },
 
   async goBack() {
@@ -123,6 +152,9 @@ function expectNothingLost(before, confirmation) {
       ...own.flatMap((it) => it.wishSnapshot),
     ].map(({ title }) => title);
     expect(titles).toEqual(expect.arrayContaining(wishes.map(({ title }) => title)));
+    const listed = storedRecords(`wishes:${id}`)[0].map((wish) => wish.id);
+    expect(listed).toEqual(expect.arrayContaining([...sinceSeal[id]]));
+    if (listed.length < wishes.length && sinceSeal[id].size > 0) seen["new wishes spared"] += 1;
     if (!draft || draftOf(id)) continue;
     expect(new Date(draft.updatedAt) < boxingDay(before.season)).toBe(true);
     if (own.some(({ body }) => body === draft.body)) continue;
@@ -148,6 +180,7 @@ async function liveThrough(years) {
   resetPhone();
   jest.setSystemTime(new Date(2027, 9, 1, 12));
   const ids = await setUpFamily(...NICKNAMES);
+  sinceSeal = Object.fromEntries(ids.map((id) => [id, new Set()]));
   let count = 0;
   for (const [yearsOn, visits] of years.entries()) {
     for (const {
@@ -182,7 +215,7 @@ async function liveThrough(years) {
   }
 }
 
-const WEIGHTS = { write: 6, seal: 6, knock: 4, start: 2, goBack: 2 };
+const WEIGHTS = { write: 6, wish: 4, seal: 6, knock: 4, start: 2, goBack: 2 };
 
 const visit = fc.record({
   // Month, day and hour, in order: the last minute of Christmas Day and of the year among them.
@@ -239,7 +272,9 @@ test(
       "doors opened",
       "doors shut",
       "early starts",
+      "early starts undone",
       "gaps",
+      "new wishes spared",
       "reminders",
       "seals refused",
       "seals tried",

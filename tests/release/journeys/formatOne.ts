@@ -1,23 +1,14 @@
 import assert from "node:assert/strict";
-import { readdirSync, readFileSync } from "node:fs";
 
-import { phone } from "../../jest/fakes/phone";
+import { restoreFamilyOf } from "../../support/releasedFamilies";
 import { assertNoLeftovers, stored } from "../onDisk";
 
-const FOLDER = "tests/fixtures/format-1";
-
-function restoreFixture() {
-  const records = JSON.parse(readFileSync(`${FOLDER}/records.json`, "utf8"));
-  phone.storage = new Map(Object.entries(records));
-  phone.folders.add("documents/pictures");
-  for (const name of readdirSync(`${FOLDER}/pictures`))
-    phone.files.set(`documents/pictures/${name}`, readFileSync(`${FOLDER}/pictures/${name}`));
-}
+const everyRecord = () => ["postboxes", "wishes:", "letter:", "draft:", "doors:"].map(stored);
 
 export const formatOneJourneys = {
-  async "a family stored in format 1 opens whole"(app) {
-    restoreFixture();
-    const before = ["postboxes", "wishes:", "letter:", "draft:", "doors:"].map(stored);
+  async "a family stored by 1.0.0 opens whole"(app) {
+    restoreFamilyOf("1.0.0");
+    const before = everyRecord();
     app.launchOn(2028, 12, 2);
 
     await app.tap("Juno, Writing");
@@ -46,7 +37,31 @@ export const formatOneJourneys = {
     }
 
     await app.settle();
-    assert.deepEqual(["postboxes", "wishes:", "letter:", "draft:", "doors:"].map(stored), before);
+    assert.deepEqual(everyRecord(), before);
+    assertNoLeftovers();
+  },
+
+  async "a family stored by 1.1.0 opens whole"(app) {
+    restoreFamilyOf("1.1.0");
+    const before = everyRecord();
+    app.launch();
+
+    await app.tap("Juno, Writing");
+    await app.find("Drag Skooter");
+    await app.tab("Letter");
+    await app.tap("Review");
+    await app.read(/My favourite wish is “Robot”[^]*a pat from me\.$/);
+    await app.tap("Back");
+    await app.tap("Back");
+
+    await app.tap("Pip, Sealed");
+    await app.tab("Letter");
+    await app.read(/^Deer Santer/);
+    // The stamp, and a wish.
+    await app.until(() => new Set(app.pictures()).size === 2);
+
+    await app.settle();
+    assert.deepEqual(everyRecord(), before);
     assertNoLeftovers();
   },
 };

@@ -35,6 +35,34 @@ export const seasonJourneys = {
     ]);
   },
 
+  async "an early start with fresh lists is undone from the picker, after a relaunch"(app) {
+    const wishes = [{ title: "Kite" }];
+    app.open([
+      { nickname: "Pip", draft: "Sealed words", wishes, sealed: true },
+      { nickname: "Juno", draft: "Unsealed words", wishes },
+    ]);
+    await app.postbox("Pip");
+    await app.tab("Calendar");
+    await app.tap("Door 5");
+    await app.tap("Close");
+    const everything = () =>
+      Object.fromEntries([...phone.storage].map(([key, text]) => [key, JSON.parse(text)]));
+    const before = everything();
+    for (const name of ["Back", "Parent", "Start Next Christmas", "Start fresh lists"])
+      await app.tap(name);
+    await app.read("Christmas 2028 has started");
+    assert.deepEqual(
+      ["draft:", "doors:", "wishes:"].map((kind) => stored(kind).length),
+      [0, 0, 1],
+    );
+
+    app.launch();
+    await app.tap("Back to Christmas 2027");
+    await app.find("Pip, Sealed");
+    await app.settle();
+    assert.deepEqual(everything(), before);
+  },
+
   async "a child writes before the new Christmas is started, and loses no word"(app) {
     await sealIn2027(app);
     app.launchOn(2028, 11, 20);

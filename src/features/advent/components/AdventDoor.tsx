@@ -12,7 +12,7 @@ import { Glyph } from "@/src/components/ui/Glyph";
 import { InkText } from "@/src/components/ui/InkText";
 import { Tappable } from "@/src/components/ui/Tappable";
 import { themed } from "@/src/components/ui/themed";
-import type { DoorState } from "@/src/domain/seasons";
+import type { DoorState } from "@/src/domain/doors";
 
 type Props = {
   day: number;

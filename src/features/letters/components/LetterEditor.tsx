@@ -10,10 +10,10 @@ import { FormField, type Caret } from "@/src/components/ui/FormField";
 import type { GlyphName } from "@/src/components/ui/Glyph";
 import { TileButton } from "@/src/components/ui/TileButton";
 import { letterLengthProblem } from "@/src/domain/inputRules";
-import { withComposedLetter } from "@/src/domain/letterComposer";
-import { GREETING, withStarter, type Starter } from "@/src/domain/letterText";
-import type { Postbox } from "@/src/domain/records";
-import { openedContents } from "@/src/store/familyStore";
+import { withComposedLetter, withStarter } from "@/src/domain/letters/composer";
+import { GREETING, type Starter } from "@/src/domain/letters/starters";
+import type { Draft, Postbox } from "@/src/domain/records";
+import { useToday } from "@/src/store/todayStore";
 import { showToast } from "@/src/store/ui/toastStore";
 
 import { useDraft } from "../hooks/useDraft";
@@ -25,21 +25,23 @@ const CHIPS: { starter: Starter; label: string; icon: GlyphName; tone: Tone }[] 
 
 export const LETTER_PAGE = { title: "My letter", aboveTabs: true };
 
-export function LetterEditor({ postbox, saved }: { postbox: Postbox; saved: string }) {
+export function LetterEditor({ postbox, saved }: { postbox: Postbox; saved: Draft | null }) {
   const navigation = useNavigation();
-  const { text, write, save } = useDraft(postbox.id, saved);
+  const today = useToday();
+  const { draft, wishes, write, type, save } = useDraft(postbox, saved);
   const [caret, setCaret] = useState<Caret>();
 
   const addStarter = (starter: Starter) => {
-    const edit = withStarter(text, starter);
-    write(edit.text);
-    setCaret({ start: edit.cursor, end: edit.cursor });
+    const added = withStarter(draft, starter, postbox.nickname);
+    write(added.draft);
+    setCaret({ start: added.cursor, end: added.cursor });
   };
   const compose = () => {
-    const composed = withComposedLetter(text, openedContents(postbox.id).wishes);
-    if (composed === text) showToast("It's in your letter already.");
-    else write(composed);
+    const added = withComposedLetter(draft, postbox, wishes, today);
     Keyboard.dismiss();
+    if (added.draft.body === draft.body) return showToast("It's in your letter already.");
+    write(added.draft);
+    setCaret({ start: added.cursor, end: added.cursor, withoutKeyboard: true });
   };
   const review = () => {
     save();
@@ -62,12 +64,12 @@ export function LetterEditor({ postbox, saved }: { postbox: Postbox; saved: stri
       <FormField
         label="Your letter"
         placeholder={GREETING}
-        value={text}
-        problem={letterLengthProblem(text)}
+        value={draft.body}
+        problem={letterLengthProblem(draft.body)}
         caret={caret}
         multiline
         fills
-        onChangeText={write}
+        onChangeText={type}
         style={styles.paper}
       />
     </ChildPage>

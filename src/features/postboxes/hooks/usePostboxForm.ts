@@ -30,7 +30,7 @@ export function usePostboxForm(postbox: Postbox | undefined, wasInterrupted: boo
     interrupted,
     remember: (typed) => rememberPostboxForm({ postboxId: postbox?.id ?? null, fields: typed }),
     pictureIn: ({ photoPath }) => photoPath,
-    postboxId: null,
+    postboxId: postbox?.id ?? null,
   });
   const [problem, setProblem] = useState<string>();
 

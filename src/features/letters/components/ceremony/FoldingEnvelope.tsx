@@ -7,11 +7,12 @@ import { space, stationery } from "@/constants/theme";
 import { PostboxAvatar } from "@/src/components/PostboxAvatar";
 import { Artwork } from "@/src/components/ui/Artwork";
 import { InkText } from "@/src/components/ui/InkText";
+import type { Sheet } from "@/src/domain/letters/sheet";
 import type { Postbox } from "@/src/domain/records";
+import { inSentence } from "@/src/domain/text";
 
 import { SheetFoot, SheetHead } from "./SheetHalves";
 import { between, CLOSED, EDGE_ON, FOLDED, SHOWN, TUCKED_IN } from "./timeline";
-import type { Sheet } from "../keepsake/Keepsake";
 
 type Props = {
   letter: Sheet;
@@ -58,6 +59,10 @@ export function FoldingEnvelope({ letter, postbox, width, time, children }: Prop
     zIndex: time.get() < TUCKED_IN ? 0 : 1,
     transform: [{ scaleY: between(time.get(), TUCKED_IN, CLOSED, -1, 1) }],
   }));
+  // The address is on the flap's outside.
+  const addressed = useAnimatedStyle(() => ({
+    opacity: time.get() < (TUCKED_IN + CLOSED) / 2 ? 0 : 1,
+  }));
 
   return (
     <Animated.View style={[stage, rising]}>
@@ -67,6 +72,11 @@ export function FoldingEnvelope({ letter, postbox, width, time, children }: Prop
         </Animated.View>
         <Animated.View style={[styles.flap, hinged, appearing, closing]}>
           <Artwork source={seal.envelopeFlap} {...envelope} />
+          <Animated.View style={[styles.address, addressed]}>
+            <InkText look="title" ink="berry" centred allowFontScaling={false}>
+              To Santa
+            </InkText>
+          </Animated.View>
         </Animated.View>
         <Animated.View style={[styles.half, head, dropping]}>
           <SheetHead letter={letter} {...half} />
@@ -77,7 +87,7 @@ export function FoldingEnvelope({ letter, postbox, width, time, children }: Prop
           <View style={styles.sender}>
             <PostboxAvatar postbox={postbox} side={height * 0.19} />
             <InkText look="title" numberOfLines={1} adjustsFontSizeToFit allowFontScaling={false}>
-              {letter.nickname}
+              {`From ${inSentence(letter.nickname)}`}
             </InkText>
           </View>
         </Animated.View>
@@ -108,6 +118,7 @@ const styles = StyleSheet.create({
     backgroundColor: stationery.sheet,
     transformOrigin: "bottom",
   },
+  address: { position: "absolute", top: "52%", left: 0, right: 0 },
   sender: {
     position: "absolute",
     left: space.xl,

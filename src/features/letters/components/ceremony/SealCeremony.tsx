@@ -3,23 +3,26 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Easing, useReducedMotion, useSharedValue, withTiming } from "react-native-reanimated";
 
 import { space } from "@/constants/theme";
-import { InkText } from "@/src/components/ui/InkText";
+import { SpokenText } from "@/src/components/ui/SpokenText";
 import { ColourScheme } from "@/src/components/ui/themed";
+import type { Sheet } from "@/src/domain/letters/sheet";
 import type { Postbox } from "@/src/domain/records";
 import { feelStamp } from "@/src/services/hapticService";
 
 import { FoldingEnvelope } from "./FoldingEnvelope";
-import { CLOSED, FAREWELL_MS, STAMPS_ITSELF } from "./timeline";
+import { Posting } from "./Posting";
+import { CLOSED, HALF_IN, OVER_SLOT, POSTED, WAX_WAITS_MS } from "./timeline";
 import { Wax } from "./Wax";
-import type { Sheet } from "../keepsake/Keepsake";
 
 type Step = "folding" | "waiting" | "stamped";
 
-const CAPTIONS: Record<Step, string> = {
-  folding: "In it goes…",
-  waiting: "Press the seal!",
-  stamped: "Sealed!",
+const STEPS: Record<Step, { caption: string; lasts: number; next?: Step }> = {
+  folding: { caption: "In it goes…", lasts: CLOSED, next: "waiting" },
+  waiting: { caption: "Press the seal!", lasts: WAX_WAITS_MS, next: "stamped" },
+  stamped: { caption: "Sealed!", lasts: POSTED },
 };
+
+const runTo = (end: number) => withTiming(end, { duration: end, easing: Easing.linear });
 
 const WIDEST = 460;
 const CAPTION_ROOM = 190;
@@ -29,7 +32,8 @@ type Props = { letter: Sheet; postbox: Postbox; onDone: () => void };
 /** Only a show: the letter is on disk before it starts, so leaving part-way loses nothing. */
 export function SealCeremony({ letter, postbox, onDone }: Props) {
   const isStill = useReducedMotion();
-  const time = useSharedValue(isStill ? CLOSED : 0);
+  const folding = useSharedValue(isStill ? CLOSED : 0);
+  const posting = useSharedValue(0);
   const [step, setStep] = useState<Step>(isStill ? "waiting" : "folding");
   const finish = useEffectEvent(onDone);
   const isStamped = step === "stamped";
@@ -42,21 +46,25 @@ export function SealCeremony({ letter, postbox, onDone }: Props) {
   );
 
   useEffect(() => {
-    if (!isStill) time.set(withTiming(CLOSED, { duration: CLOSED, easing: Easing.linear }));
-  }, [isStill, time]);
+    if (step === "folding") folding.set(runTo(CLOSED));
+    if (step === "stamped") void feelStamp();
+    const { lasts, next } = STEPS[step];
+    const timer = setTimeout(() => (next ? setStep(next) : finish()), lasts);
+    return () => clearTimeout(timer);
+  }, [step, folding]);
 
   useEffect(() => {
-    if (isStamped) void feelStamp();
-    const timers = isStamped
-      ? [setTimeout(() => finish(), FAREWELL_MS)]
-      : [setTimeout(setStep, CLOSED, "waiting"), setTimeout(setStep, STAMPS_ITSELF, "stamped")];
-    return () => timers.forEach(clearTimeout);
-  }, [isStamped]);
+    if (!isStamped) return;
+    if (!isStill) return posting.set(runTo(POSTED));
+    // With reduced motion, one still picture follows another.
+    const timer = setTimeout(() => posting.set(HALF_IN), OVER_SLOT);
+    return () => clearTimeout(timer);
+  }, [isStamped, isStill, posting]);
 
   return (
     <View style={styles.stage}>
       <ColourScheme value="light">
-        <FoldingEnvelope letter={letter} postbox={postbox} width={width} time={time}>
+        <Posting width={width} time={posting}><FoldingEnvelope letter={letter} postbox={postbox} width={width} time={folding}>
           {step !== "folding" && (
             <Wax
               side={width * 0.36}
@@ -65,11 +73,11 @@ export function SealCeremony({ letter, postbox, onDone }: Props) {
               onPress={() => setStep("stamped")}
             />
           )}
-        </FoldingEnvelope>
+        </FoldingEnvelope></Posting>
       </ColourScheme>
-      <InkText look="hero" centred aria-live="polite" maxFontSizeMultiplier={1.2}>
-        {CAPTIONS[step]}
-      </InkText>
+      <SpokenText look="hero" centred maxFontSizeMultiplier={1.2}>
+        {STEPS[step].caption}
+      </SpokenText>
     </View>
   );
 }

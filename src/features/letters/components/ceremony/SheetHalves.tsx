@@ -4,11 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { space, typeScale } from "@/constants/theme";
 import { WishPicture } from "@/src/components/pictures/WishPicture";
 import { InkText } from "@/src/components/ui/InkText";
+import type { Sheet } from "@/src/domain/letters/sheet";
 import { excerptOf } from "@/src/domain/letterText";
 
-import type { Sheet } from "../keepsake/Keepsake";
 import { PaperTrim } from "../keepsake/PaperStrip";
-import { signatureOf } from "../keepsake/Signature";
 
 type Props = { letter: Sheet; width: number; height: number };
 
@@ -28,12 +27,17 @@ export function SheetHead({ letter, width, height }: Props) {
   );
 }
 
-export function SheetFoot({ letter: { wishSnapshot, nickname }, width }: Props) {
+export function SheetFoot({ letter: { wishSnapshot }, width }: Props) {
   const pictured = wishSnapshot.filter(({ picturePath }) => picturePath !== null);
   const side = (width - 2 * space.lg + space.sm) / FIRST_WISHES - space.sm;
   return (
     <>
       <View style={[styles.words, styles.foot]}>
+        {wishSnapshot.length > 0 && (
+          <InkText look="title" ink="berry" allowFontScaling={false}>
+            My wish list
+          </InkText>
+        )}
         <View style={pictured.length > 0 && styles.pictures}>
           {(pictured.length > 0 ? pictured : wishSnapshot)
             .slice(0, FIRST_WISHES)
@@ -47,9 +51,6 @@ export function SheetFoot({ letter: { wishSnapshot, nickname }, width }: Props) 
               ),
             )}
         </View>
-        <InkText look="title" numberOfLines={1} adjustsFontSizeToFit allowFontScaling={false}>
-          {signatureOf(nickname)}
-        </InkText>
       </View>
       <PaperTrim width={width} />
     </>
@@ -58,6 +59,6 @@ export function SheetFoot({ letter: { wishSnapshot, nickname }, width }: Props) 
 
 const styles = StyleSheet.create({
   words: { flex: 1, padding: space.lg },
-  foot: { justifyContent: "space-between", paddingTop: 0 },
+  foot: { gap: space.sm, paddingTop: 0 },
   pictures: { flexDirection: "row", justifyContent: "center", gap: space.sm },
 });

@@ -5,29 +5,16 @@ import { size, space } from "@/constants/theme";
 import { InkText } from "@/src/components/ui/InkText";
 import { LongPage } from "@/src/components/ui/LongPage";
 import { usePictureViewer, type Reader } from "@/src/components/wishes/wishSource";
-import { finishedLetter } from "@/src/domain/letterText";
-import type { Postbox, SealedLetter, Wish } from "@/src/domain/records";
+import { letterRowsOf } from "@/src/domain/letters/rows";
+import type { Sheet } from "@/src/domain/letters/sheet";
+import { stampOf } from "@/src/domain/letters/stamps";
+import type { Postbox } from "@/src/domain/records";
 import { withoutExcessAccents } from "@/src/domain/text";
 
 import { Letterhead } from "./Letterhead";
 import { PaperStrip } from "./PaperStrip";
-import { Signature } from "./Signature";
+import { SealedBy } from "./SealedBy";
 import { WishRow, wishRowsOf } from "./WishRow";
-
-/** A sealed letter, or one that is ready to be: only a sealed one has its date. */
-export type Sheet = Pick<SealedLetter, "nickname" | "season" | "body" | "wishSnapshot"> &
-  Partial<Pick<SealedLetter, "sealedAt">>;
-
-export const sheetOfDraft = (
-  { nickname, season }: Postbox,
-  draft: string,
-  wishes: Wish[],
-): Sheet => ({
-  nickname,
-  season,
-  body: finishedLetter(draft),
-  wishSnapshot: wishes,
-});
 
 type Props = Reader & {
   letter: Sheet;
@@ -37,6 +24,9 @@ type Props = Reader & {
 };
 
 const NARROWEST_PRINT = 140;
+
+// Not every platform gives an empty last line its height.
+const withLastLineDrawn = (words: string) => (words.endsWith("\n") ? `${words}\u00a0` : words);
 
 /** The one sheet that Review, the child's sealed Letter tab and the parent's view all show. */
 export function Keepsake({ letter, postbox, above, ...reader }: Props) {
@@ -50,20 +40,24 @@ export function Keepsake({ letter, postbox, above, ...reader }: Props) {
     <View key="above" style={styles.above}>
       {above}
     </View>,
-    <PaperStrip key="letter" end="top" paperWidth={paperWidth}>
-      <Letterhead nickname={nickname} season={season} postbox={postbox} />
-      {/* The system's menu for selected text offers Share and Search. */}
-      <InkText look="letter" selectable={reader.isParents}>
-        {withoutExcessAccents(body)}
-      </InkText>
-      {wishSnapshot.length > 0 && (
-        <InkText look="title" ink="berry" role="heading">
-          My wish list
-        </InkText>
-      )}
+    <PaperStrip key="head" end="top" paperWidth={paperWidth}>
+      <Letterhead nickname={nickname} season={season} stamp={stampOf(letter, postbox)} />
     </PaperStrip>,
-    ...wishRowsOf(wishSnapshot, columns).map((row) => (
-      <PaperStrip key={row[0]?.place} paperWidth={paperWidth}>
+    ...letterRowsOf(withoutExcessAccents(body)).map((words, place, { length }) => (
+      <PaperStrip key={`words ${place}`} paperWidth={paperWidth} runsOn={place < length - 1}>
+        {/* The system's menu for selected text offers Share and Search. */}
+        <InkText look="letter" selectable={reader.isParents}>
+          {withLastLineDrawn(words)}
+        </InkText>
+      </PaperStrip>
+    )),
+    ...wishRowsOf(wishSnapshot, columns).map((row, place) => (
+      <PaperStrip key={`wishes ${place}`} paperWidth={paperWidth}>
+        {place === 0 && (
+          <InkText look="title" ink="berry" role="heading">
+            My wish list
+          </InkText>
+        )}
         <WishRow
           row={row}
           columns={columns}
@@ -73,8 +67,8 @@ export function Keepsake({ letter, postbox, above, ...reader }: Props) {
         />
       </PaperStrip>
     )),
-    <PaperStrip key="signature" end="bottom" paperWidth={paperWidth}>
-      <Signature nickname={nickname} sealedAt={sealedAt} />
+    <PaperStrip key="foot" end="bottom" paperWidth={paperWidth}>
+      {sealedAt !== undefined && <SealedBy nickname={nickname} sealedAt={sealedAt} />}
     </PaperStrip>,
   ];
   return <LongPage rows={rows} />;

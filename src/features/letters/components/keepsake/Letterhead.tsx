@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 import { space, stationery } from "@/constants/theme";
 import { PostboxAvatar } from "@/src/components/PostboxAvatar";
 import { InkText } from "@/src/components/ui/InkText";
-import type { Postbox } from "@/src/domain/records";
+import type { Portrait } from "@/src/domain/records";
 import { inSentence } from "@/src/domain/text";
 
-type Props = { nickname: string; season: number; postbox: Postbox };
+type Props = { nickname: string; season: number; stamp: Portrait };
 
 /** Whose letter it is and which year's, with their avatar for a postage stamp. */
-export function Letterhead({ nickname, season, postbox }: Props) {
+export function Letterhead({ nickname, season, stamp }: Props) {
   return (
     <View style={styles.head}>
       <View style={styles.words}>
@@ -21,7 +21,7 @@ export function Letterhead({ nickname, season, postbox }: Props) {
         </InkText>
       </View>
       <View style={styles.stamp}>
-        <PostboxAvatar postbox={postbox} side={60} />
+        <PostboxAvatar postbox={stamp} side={60} />
       </View>
     </View>
   );

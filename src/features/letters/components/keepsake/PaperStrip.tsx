@@ -13,14 +13,17 @@ export function PaperTrim({ width }: { width: number }) {
   return <Artwork source={seal.trim} width={width} height={width / 36} />;
 }
 
-type Props = { end?: "top" | "bottom"; paperWidth: number; children: ReactNode };
+type Props = {
+ end?: "top" | "bottom";
+ /** The next slice goes on with the same text. */
+ runsOn?: boolean; paperWidth: number; children: ReactNode };
 
 /** A slice of the sheet, which is drawn in slices so that a long one stays quick. */
-export function PaperStrip({ end, paperWidth, children }: Props) {
+export function PaperStrip({ end, runsOn, paperWidth, children }: Props) {
   return (
     <View style={[styles.paper, end && styles[end]]}>
       {end === "top" && <PaperTrim width={paperWidth} />}
-      <View style={[styles.words, end === "top" && styles.first]}>
+      <View style={[styles.words, end === "top" && styles.first, runsOn && styles.runsOn]}>
         <ColourScheme value="light">{children}</ColourScheme>
       </View>
       {end === "bottom" && <PaperTrim width={paperWidth} />}
@@ -34,5 +37,6 @@ const styles = StyleSheet.create({
   top: { borderTopLeftRadius: radius.paper, borderTopRightRadius: radius.paper },
   bottom: { borderBottomLeftRadius: radius.paper, borderBottomRightRadius: radius.paper },
   words: { gap: space.lg, paddingHorizontal: PAPER_MARGIN, paddingBottom: space.lg },
+  runsOn: { paddingBottom: 1 },
   first: { paddingTop: space.lg },
 });

@@ -7,18 +7,14 @@ import { InkText } from "@/src/components/ui/InkText";
 import { dayLabel } from "@/src/domain/dateLabels";
 import { inSentence } from "@/src/domain/text";
 
-export const signatureOf = (nickname: string) => `Love from ${inSentence(nickname)}`;
-
-export function Signature({ nickname, sealedAt }: { nickname: string; sealedAt?: string }) {
+export function SealedBy({ nickname, sealedAt }: { nickname: string; sealedAt: string }) {
   return (
     <View style={styles.row}>
       <View style={styles.words}>
-        <InkText look="title">{signatureOf(nickname)}</InkText>
-        {sealedAt !== undefined && (
-          <InkText ink="muted">{`Sealed on ${dayLabel(sealedAt)}`}</InkText>
-        )}
+        <InkText look="strong">{`Sealed by ${inSentence(nickname)}`}</InkText>
+        <InkText ink="muted">{`on ${dayLabel(sealedAt)}`}</InkText>
       </View>
-      {sealedAt !== undefined && <Artwork source={seal.wax} width={84} label="Wax seal" />}
+      <Artwork source={seal.wax} width={84} label="Wax seal" />
     </View>
   );
 }

@@ -1,12 +1,12 @@
-import { ActionButton } from "@/src/components/ui/ActionButton";
-import { Notice } from "@/src/components/ui/Notice";
 import { seasonAt } from "@/src/domain/christmasDates";
 import { isSeasonAhead } from "@/src/domain/seasons";
 import { useSeason } from "@/src/hooks/useSeason";
 import { useSingleAction } from "@/src/hooks/useSingleAction";
-import { returnToComingChristmas } from "@/src/store/actions/seasonActions";
+import { goBackToComingChristmas } from "@/src/store/actions/seasonQuestion";
 import { useToday } from "@/src/store/todayStore";
-import { showToast } from "@/src/store/ui/toastStore";
+
+import { ActionButton } from "./ui/ActionButton";
+import { Notice } from "./ui/Notice";
 
 /** The way back, while the season is later than the coming Christmas. */
 export function EarlyStartNotice() {
@@ -14,22 +14,17 @@ export function EarlyStartNotice() {
   const today = useToday();
   const { run } = useSingleAction();
   if (!isSeasonAhead(season, today)) return null;
-
-  const coming = seasonAt(today);
-  const goBack = async () => {
-    if (await returnToComingChristmas()) showToast(`It is Christmas ${coming} again`);
-  };
   return (
     <Notice
       tone="gold"
       icon="pine-tree-variant-outline"
-      message={`Christmas ${season} was started before Christmas ${coming} was over. Going back clears nothing.`}
+      message={`Christmas ${season} was started early, so new letters go under ${season}. A grown-up can go back.`}
     >
       <ActionButton
-        label={`Back to Christmas ${coming}`}
+        label={`Back to Christmas ${seasonAt(today)}`}
         icon="undo"
         outlined
-        onPress={() => run(goBack)}
+        onPress={() => run(goBackToComingChristmas)}
       />
     </Notice>
   );
