@@ -1,9 +1,11 @@
 /** The families that are timed, and how one is put on the pretend phone. */
+import { withComposedLetter } from "@/src/domain/letters/composer";
+import { withTyping } from "@/src/domain/letters/draftEdits";
 import { thumbnailOf } from "@/src/domain/pictureNames";
 
 import { webpOfSize } from "../../jest/fakes/imageManipulator";
 import { phone, resetPhone } from "../../jest/fakes/phone";
-import { manyWishes, storedFamily } from "../../support/storedFamily";
+import { manyWishes, SEASON, storedFamily } from "../../support/storedFamily";
 
 const LINE = [..."Dear Santa, this year I learned to swim 🎄 and to ride a bike.\n"];
 
@@ -22,11 +24,27 @@ const childWith = (nickname, wishCount, letterLength, pastLetters) => ({
   pastLetters,
 });
 
+/** Write it for me, and then the child's own words, to the same length as the typed letter. */
+function withComposedDraft(child) {
+  const stored = Object.entries(storedFamily([child]));
+  const read = (kind) => JSON.parse(stored.find(([key]) => key.startsWith(`santa:${kind}`))[1]);
+  const today = new Date(SEASON, 10, 20);
+  const { draft } = withComposedLetter({ body: "" }, read("postboxes")[0], read("wishes"), today);
+  const ownWords = letterOf([...child.draft].length - draft.body.length - 1);
+  const { body, appWords } = withTyping(draft, `${draft.body}\n${ownWords}`);
+  return { ...child, draft: body, appWords };
+}
+
+const eightWith = (pastLetters) =>
+  ["Pip", ..."BCDEFGH"].map((nickname) => childWith(nickname, 100, 9_990, pastLetters));
+
 export const FAMILIES = {
   small: [childWith("Pip", 10, 300, 1)],
   fewWishes: [childWith("Pip", 10, 9_990, 1)],
   alone: [childWith("Pip", 100, 9_990, 10)],
-  full: ["Pip", ..."BCDEFGH"].map((nickname) => childWith(nickname, 100, 9_990, 10)),
+  composed: [withComposedDraft(childWith("Pip", 100, 9_990, 10))],
+  secondYear: eightWith(1),
+  full: eightWith(10),
 };
 
 export function moveIn(family) {

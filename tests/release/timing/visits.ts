@@ -2,7 +2,7 @@
  * What is timed. Each step is handed to `watch`, which times or profiles it, and ends on the result
  * that a person waits for, once the app has nothing more to do at that instant.
  */
-import { phone } from "../../jest/fakes/phone";
+import { phone, setAppState } from "../../jest/fakes/phone";
 import { pickUp } from "../finger";
 
 /** The cards that fill the first screen are drawn, each with its picture. */
@@ -37,8 +37,7 @@ async function firstDrag(app, watch) {
   });
 }
 
-/** Every everyday action, each the first time that it is done after launch. */
-async function everyAction(app, watch) {
+function stepsFor(app, watch) {
   async function step(name, act, isDone) {
     await watch(name, async () => {
       await act();
@@ -52,17 +51,69 @@ async function everyAction(app, watch) {
     const view = await app.reach(control, role);
     await step(name, () => app.press(view, 0), isDone);
   }
-  const isStarred = (wish) =>
-    app.all(`Favourite: Wish ${wish}`)[0].props.accessibilityState.checked;
+  const isStarred = (star) => app.all(star)[0].props.accessibilityState.checked;
+  const starStep = (name, wish, star = `Favourite: Wish ${wish}`) =>
+    tapStep(name, star, () => isStarred(star));
+  async function keyStep() {
+    const letter = () => app.all("Your letter", "textbox")[0].props.text;
+    const typed = `${letter()}x`;
+    await app.wait(1_000);
+    await step(
+      "Type a key, until it is saved",
+      () => app.fill("Your letter", typed),
+      () => storedText("draft").includes('!x"') && letter() === typed,
+    );
+  }
+  return { tapStep, starStep, keyStep };
+}
 
+async function launchAndRest(app) {
   app.launch();
   await app.find(/^Pip, /);
   // Past the tidying that follows launch.
   await app.wait(5_000);
+}
+
+/** The letter editor is opened first, so that it is there to follow the star. */
+async function starAndKey(app, watch) {
+  const { tapStep, starStep, keyStep } = stepsFor(app, watch);
+  await launchAndRest(app);
+  await app.tap(/^Pip, /);
+  await app.tap("Letter", "tab");
+  await app.tap("Wishes", "tab");
+  await starStep("A star", 2);
+  await tapStep("Back to the letter", "Letter", () => app.has("Your letter"), "tab");
+  await keyStep();
+}
+
+/** The backup was brought up to date on an earlier day, and this launch knows nothing of it. */
+async function leaving(app, watch) {
+  const leave = async () => {
+    setAppState("background");
+    await app.wait(1_000);
+  };
+  await launchAndRest(app);
+  await leave();
+  await launchAndRest(app);
+  await app.tap(/^Pip, /);
+  await app.tap("Favourite: Wish 2");
+  await app.wait(1_000);
+  // With a copy missing, the step has a result to end on.
+  const copy = "documents/thumbnail-backup/pip0.thumb.webp";
+  phone.files.delete(copy);
+  await watch("Leave the app after one star", async () => {
+    await leave();
+    await app.until(() => phone.files.has(copy), "the backup");
+  });
+}
+
+/** Every everyday action, each the first time that it is done after launch. */
+async function everyAction(app, watch) {
+  const { tapStep, starStep, keyStep } = stepsFor(app, watch);
+  await launchAndRest(app);
   await tapStep("Open a list", /^Pip, /, () => isListUsable(app));
-  await tapStep("The first star", "Favourite: Wish 2", () => isStarred(2));
-  for (const wish of [3, 4, 1])
-    await tapStep("A later star", `Favourite: Wish ${wish}`, () => isStarred(wish));
+  await starStep("The first star", 2);
+  for (const wish of [3, 4, 1]) await starStep("A later star", wish);
   await app.tap("Move or delete Wish 3");
   await tapStep(
     "Move a wish",
@@ -74,14 +125,7 @@ async function everyAction(app, watch) {
   await tapStep("Save a wish", "Save", () => app.has("Drag Kite"));
 
   await tapStep("Open the letter editor", "Letter", () => app.has("Your letter"), "tab");
-  const letter = () => app.all("Your letter", "textbox")[0].props.text;
-  const typed = `${letter()}x`;
-  await app.wait(1_000);
-  await step(
-    "Type a key, until it is saved",
-    () => app.fill("Your letter", typed),
-    () => storedText("draft").includes('!x"') && letter() === typed,
-  );
+  await keyStep();
   await tapStep("Review", "Review", () => app.has("Seal"));
   await tapStep(
     "Seal, until the ceremony starts",
@@ -92,7 +136,7 @@ async function everyAction(app, watch) {
       storedText("letter") !== "" &&
       phone.storage.get("santa:postboxes").includes('"sealed"'),
   );
-  await app.read(/sleeps/);
+  await app.read(/sleeps/, 15_000);
   await tapStep("Open the calendar", "Calendar", () => app.has(/^Door 24/), "tab");
   await tapStep("Open a door", /^Door 3\b/, () => app.has("Close"));
   await app.tap("Close");
@@ -118,4 +162,4 @@ async function everyAction(app, watch) {
   await tapStep("Delete a postbox", "Delete Postbox", isGone);
 }
 
-export const VISITS = { launchToList, firstDrag, everyAction };
+export const VISITS = { launchToList, firstDrag, everyAction, starAndKey, leaving };
