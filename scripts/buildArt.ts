@@ -4,9 +4,10 @@ import sharp from "sharp";
 import svgpath from "svgpath";
 
 import { AVATARS } from "@/src/domain/avatars";
-import { TOYS } from "@/src/domain/toys";
+import { TOY_IDS } from "@/src/domain/toys";
 
 import * as art from "./drawings";
+import { toyDrawing } from "./toyDrawings";
 
 // iOS's SVG renderer is reported to misdraw minified arcs, so paths are rewritten as curves.
 function toDataAddress(drawing: string) {
@@ -22,14 +23,15 @@ function writeSet(name: string, drawings: Record<string, string>) {
   writeFileSync(`assets/art/${name}.json`, JSON.stringify(Object.fromEntries(addresses), null, 2));
 }
 
-const emojiSet = (ids: string[]) => Object.fromEntries(ids.map((id) => [id, art.emoji(id)]));
+const setOf = <Id extends string>(ids: Id[], draw: (id: Id) => string) =>
+  Object.fromEntries(ids.map((id) => [id, draw(id)]));
 
 const render = (body: string, side: number) =>
   sharp(Buffer.from(art.svg(side, side, art.placed(body, 0, 0, side / 100))));
 
 async function main() {
-  writeSet("avatars", emojiSet(Object.keys(AVATARS)));
-  writeSet("toys", emojiSet(Object.keys(TOYS)));
+  writeSet("avatars", setOf(Object.keys(AVATARS), art.emoji));
+  writeSet("toys", setOf(TOY_IDS, toyDrawing));
   writeSet("launch", { logo: art.svg(100, 100, art.appIcon), postbox: art.emoji("postbox") });
   writeSet("scenes", {
     wishes: art.emoji("wrapped-gift"),

@@ -2,6 +2,10 @@
 export const TOYS = {
   bicycle: "Bicycle",
   "teddy-bear": "Teddy bear",
+  doll: "Doll",
+  "building-bricks": "Building bricks",
+  automobile: "Toy car",
+  "video-game": "Games console",
   "soccer-ball": "Football",
   locomotive: "Train set",
   robot: "Robot",
@@ -12,11 +16,15 @@ export const TOYS = {
   "t-rex": "Dinosaur",
   unicorn: "Unicorn",
   "puzzle-piece": "Jigsaw",
+  "dolls-house": "Doll's house",
+  "roller-skate": "Roller skates",
+  skateboard: "Skateboard",
+  "dog-face": "Puppy",
 } as const;
 
 export type ToyId = keyof typeof TOYS;
 
-const PLURAL: ToyId[] = ["artist-palette", "books"];
+const PLURAL: ToyId[] = ["artist-palette", "books", "building-bricks", "roller-skate"];
 
 /** As a letter asks for it: "a bicycle", "some books". */
 export const toyPhrase = (toy: ToyId) =>
@@ -27,5 +35,6 @@ export const TOY_IDS = Object.keys(TOYS) as ToyId[];
 /** A toy takes the place of a file name in a wish's `picturePath`. */
 export const toyPicture = (toy: ToyId) => `toy:${toy}`;
 
-export const toyOf = (picturePath: string | null) =>
-  TOY_IDS.find((toy) => toyPicture(toy) === picturePath);
+const TOYS_BY_PICTURE = new Map<string | null, ToyId>(TOY_IDS.map((toy) => [toyPicture(toy), toy]));
+
+export const toyOf = (picturePath: string | null) => TOYS_BY_PICTURE.get(picturePath);
