@@ -17,7 +17,7 @@ export function PostboxAvatar({ postbox: { avatarId, photoPath }, side = 48 }: P
   return (
     <View style={[styles.avatar, box]}>
       {photoPath ? (
-        <StoredPicture name={photoPath} label="" />
+        <StoredPicture name={photoPath} label="" fills />
       ) : (
         <Artwork source={avatars[avatarId ?? DEFAULT_AVATAR]} width={side * 0.72} />
       )}

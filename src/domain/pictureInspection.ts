@@ -1,10 +1,14 @@
 import { imageSize } from "image-size";
 
 import { MAX_PICTURE_BYTES, MAX_PICTURE_PIXELS, PictureProblem } from "./pictureProblems";
+import type { Extent } from "./pictureTrim";
 
 export type ByteSource = { size: number; readStart: (length: number) => Promise<Uint8Array> };
 
-export type PictureHeader = ReturnType<typeof imageSize>;
+type PictureHeader = { format: string; size: Extent | undefined };
+
+// Other formats have variants whose headers are misread, as an OS/2 bitmap's is.
+const FORMATS_WITH_TRUSTED_SIZE = ["jpg", "png", "webp", "gif", "avif", "heic", "heif"];
 
 // Enough to get past a camera's metadata to the picture's size.
 const HEAD_BYTES = 1024 * 1024;
@@ -19,20 +23,22 @@ function headerOf(head: Uint8Array) {
 }
 
 /** Refuses only what is too big to try. Whether it is a picture is for the decoder to say. */
-export async function inspectPicture(file: ByteSource) {
+export async function inspectPicture(file: ByteSource): Promise<PictureHeader | undefined> {
   if (file.size === 0) throw new PictureProblem("empty");
   if (file.size > MAX_PICTURE_BYTES) throw new PictureProblem("tooManyBytes");
   const header = headerOf(await file.readStart(HEAD_BYTES));
-  if (header && header.width * header.height > MAX_PICTURE_PIXELS) {
+  if (!header?.type) return undefined;
+  const size = FORMATS_WITH_TRUSTED_SIZE.includes(header.type) ? header : undefined;
+  if (size && size.width * size.height > MAX_PICTURE_PIXELS) {
     throw new PictureProblem("tooManyPixels");
   }
-  return header;
+  return { format: header.type, size };
 }
 
 /** All that is known about a file on which the decoder failed. */
 export function undecodableProblem(header: PictureHeader | undefined) {
   if (!header) return new PictureProblem("notAPicture");
-  const isHeic = /^(hei|hev)/.test(header.type ?? "");
+  const isHeic = /^(hei|hev)/.test(header.format);
   return new PictureProblem(isHeic ? "unreadableHeic" : "unreadable");
 }
 

@@ -2,16 +2,22 @@ import type { Extent, Frame } from "./pictureTrim";
 
 export const PICTURE_SIDE = 1600;
 
-// A card fills its tile, so it is a thumbnail's short side that has to be sharp.
+// A print on the keepsake is about this many pixels across its short side.
 export const THUMBNAIL_SHORT_SIDE = 360;
-const THUMBNAIL_MOST_RATIO = 2;
+// A longer picture would be a mere line if all of it were shown.
+const LONGEST_SHAPE = 3;
 
 // 64 MB as a bitmap. A 12 MP photo and a long screenshot both fit whole.
 const ORIGINAL_SQUARE_SIDE = 4096;
 const ORIGINAL_MOST_PIXELS = ORIGINAL_SQUARE_SIDE ** 2;
 const ORIGINAL_MOST_SIDE = 16_384;
 
-export const isScrollingScreenshot = ({ width, height }: Extent) => height > 3 * width;
+export const isScrollingScreenshot = ({ width, height }: Extent) => height > LONGEST_SHAPE * width;
+
+/** A small part of `picture`, with too few pixels for a sharp print. */
+export const isBlurryCut = (cut: Extent, picture: Extent) =>
+  Math.min(cut.width, cut.height) < THUMBNAIL_SHORT_SIDE &&
+  2 * cut.width * cut.height < picture.width * picture.height;
 
 /** The longest side at which to decode an original, given the size that its header states. */
 export function originalSideFor(stated: Extent | undefined) {
@@ -28,8 +34,8 @@ export function originalSideFor(stated: Extent | undefined) {
 
 /** All of most pictures; the top of a very tall one, and the middle of a very wide one. */
 export function thumbnailFrame({ width, height }: Extent): Frame {
-  const across = Math.min(1, (THUMBNAIL_MOST_RATIO * height) / width);
-  const down = Math.min(1, (THUMBNAIL_MOST_RATIO * width) / height);
+  const across = Math.min(1, (LONGEST_SHAPE * height) / width);
+  const down = Math.min(1, (LONGEST_SHAPE * width) / height);
   return { x: (1 - across) / 2, y: 0, width: across, height: down };
 }
 

@@ -19,7 +19,7 @@ async function using<Result>(made: Promise<Bitmap>, work: (bitmap: Bitmap) => Pr
 
 async function decodeFile(address: string, sideFor: (stated: Extent | undefined) => number) {
   const header = await inspectPicture(await openScratchFile(address));
-  const bitmap = await decodeBitmap(address, sideFor(header));
+  const bitmap = await decodeBitmap(address, sideFor(header?.size));
   if (!bitmap) throw undecodableProblem(header);
   return bitmap;
 }

@@ -111,3 +111,36 @@ export function gradient(width: number, height: number) {
     fit: "fill",
   });
 }
+
+export const EDGES = { top: "#ff00ff", right: "#00ff00", bottom: "#0000ff", left: "#00ffff" };
+
+/** Grey, with a band of its own colour along the outer twentieth of each side. */
+export function withMarkedEdges(width: number, height: number) {
+  const bands = `<rect width="100%" height="100%" fill="#888"/>
+<rect width="5%" height="100%" fill="${EDGES.left}"/><rect x="95%" width="5%" height="100%" fill="${EDGES.right}"/>
+<rect x="5%" width="90%" height="5%" fill="${EDGES.top}"/><rect x="5%" y="95%" width="90%" height="5%" fill="${EDGES.bottom}"/>`;
+  return sharp(Buffer.from(svg(width, height, bands)))
+    .png()
+    .toBuffer();
+}
+
+/** The sides of `withMarkedEdges` whose colours are in a screenshot. */
+export async function edgesIn(screenshot: Buffer) {
+  const pixels = await sharp(screenshot).removeAlpha().raw().toBuffer();
+  const isShown = (colour: string) => {
+    const levels = Buffer.from(colour.slice(1), "hex");
+    const isAt = (at: number) =>
+      levels.every((level, part) => Math.abs(level - (pixels[at + part] ?? 0)) < 80);
+    return pixels.some((_level, at) => at % 3 === 0 && isAt(at));
+  };
+  return Object.entries(EDGES).flatMap(([side, colour]) => (isShown(colour) ? side : []));
+}
+
+/** Its header has two bytes for each side, where a Windows bitmap's has four. */
+export function os2Bitmap(width: number, height: number) {
+  const file = Buffer.alloc(26 + 4 * Math.ceil((3 * width) / 4) * height);
+  file.write("BM");
+  [file.length, 0, 26, 12].forEach((value, at) => file.writeUInt32LE(value, 2 + 4 * at));
+  [width, height, 1, 24].forEach((value, at) => file.writeUInt16LE(value, 18 + 2 * at));
+  return file;
+}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { thumbnailOf } from "@/src/domain/pictureNames";
 import { usePictureAddress } from "@/src/hooks/usePictureAddress";
 
+import { noteShape } from "./pictureShapes";
 import { Glyph } from "../ui/Glyph";
 
 type Props = {
@@ -12,11 +13,13 @@ type Props = {
   label: string;
   /** The whole picture, where otherwise only its thumbnail is loaded. */
   whole?: boolean;
+  /** Cropped to fill its parent, as an avatar fills its circle. */
+  fills?: boolean;
   onMissing?: (name: string) => void;
 };
 
-/** A picture from the app's folder, filling its parent, or the placeholder. */
-export function StoredPicture({ name, label, whole, onMissing }: Props) {
+/** A picture from the app's folder, as large as fits its parent, or the placeholder. */
+export function StoredPicture({ name, label, whole, fills, onMissing }: Props) {
   const file = whole ? name : thumbnailOf(name);
   // An Android cloud restore brings back thumbnails only.
   const { address, onUnreadable } = usePictureAddress(file, whole ? thumbnailOf(name) : undefined);
@@ -40,13 +43,14 @@ export function StoredPicture({ name, label, whole, onMissing }: Props) {
       recyclingKey={file}
       // The default would keep a copy on disk after the picture is deleted.
       cachePolicy="memory"
-      contentFit={whole ? "contain" : "cover"}
+      contentFit={fills ? "cover" : "contain"}
       // It may be zoomed into, so it must not be shrunk to the view's size.
       allowDownscaling={!whole}
       loading="eager"
       draggable={false}
       accessible={label !== ""}
       accessibilityLabel={label}
+      onLoad={({ source }) => noteShape(file, source)}
       onError={onUnreadable}
       style={styles.picture}
     />

@@ -1,7 +1,8 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { radius } from "@/constants/theme";
+import type { Extent } from "@/src/domain/pictureTrim";
 
 import { WishPicture, type Pictured } from "./WishPicture";
 import { Tappable } from "../ui/Tappable";
@@ -13,20 +14,30 @@ type Props = {
   onView: () => void;
   /** Offered, while the list is open, when the wish has no picture to show. */
   onChoose?: () => void;
-  side?: number;
+  /** In place of the square tile: the picture at this size, on a mount. */
+  print?: Extent & { mount: StyleProp<ViewStyle> };
 };
 
-export function WishThumbnail({ wish, onView, onChoose, side = THUMBNAIL_SIDE }: Props) {
+export function WishThumbnail({ wish, onView, onChoose, print }: Props) {
   const [missing, setMissing] = useState<string>();
   const canView = wish.picturePath !== null && wish.picturePath !== missing;
   const onPress = canView ? onView : onChoose;
-  const picture = <WishPicture wish={wish} height={side} onMissing={setMissing} />;
-  if (!onPress) return picture;
+  const { width, height = THUMBNAIL_SIDE, mount = styles.thumbnail } = print ?? {};
+  const picture = (
+    <WishPicture
+      wish={wish}
+      width={width}
+      height={height}
+      bare={print !== undefined}
+      onMissing={setMissing}
+    />
+  );
+  if (!onPress) return <View style={mount}>{picture}</View>;
   return (
     <Tappable
       aria-label={`${canView ? "See the picture of" : "Pick a picture for"} ${wish.title}`}
       onPress={onPress}
-      style={styles.thumbnail}
+      style={mount}
     >
       {picture}
     </Tappable>

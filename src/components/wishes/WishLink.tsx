@@ -28,6 +28,6 @@ export function WishLink({ link }: { link: string }) {
 }
 
 const styles = StyleSheet.create({
-  link: { flexDirection: "row", alignItems: "center", gap: space.xs },
+  link: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: space.xs },
   host: { textDecorationLine: "underline" },
 });

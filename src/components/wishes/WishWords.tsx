@@ -14,6 +14,7 @@ type Props = {
   previewLines?: number;
   /** The link opens, in place of its sign. */
   isParents?: boolean;
+  centred?: boolean;
 };
 
 export const wishCountLabel = (count: number) =>
@@ -32,21 +33,21 @@ export function LinkMark() {
   return <Mark icon="link-variant" label="Link for a grown-up" />;
 }
 
-export function WishWords({ wish, previewLines, isParents }: Props) {
+export function WishWords({ wish, previewLines, isParents, centred }: Props) {
   const { title, note, favourite, link } = wish;
   const isPreview = previewLines !== undefined;
   const titleLines = isPreview && note !== "" ? previewLines - 1 : previewLines;
   return (
     <>
-      <View style={styles.heading}>
-        <InkText look="strong" numberOfLines={titleLines}>
+      <View style={[styles.heading, centred && styles.centred]}>
+        <InkText look="strong" centred={centred} numberOfLines={titleLines}>
           {title}
         </InkText>
         {favourite && !isPreview && <Mark icon="star" label="Favourite" />}
         {link !== null && !isPreview && !isParents && <LinkMark />}
       </View>
       {note !== "" && (
-        <InkText ink="muted" numberOfLines={isPreview ? 1 : undefined}>
+        <InkText ink="muted" centred={centred} numberOfLines={isPreview ? 1 : undefined}>
           {note}
         </InkText>
       )}
@@ -57,4 +58,5 @@ export function WishWords({ wish, previewLines, isParents }: Props) {
 
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs },
+  centred: { alignSelf: "stretch", justifyContent: "center" },
 });

@@ -4,11 +4,13 @@ import { StyleSheet, View } from "react-native";
 import { Gallery, type GalleryRefType } from "react-native-zoom-toolkit";
 
 import { PageFrame } from "@/src/components/PageFrame";
+import { fittedIn, usePictureShapes } from "@/src/components/pictures/pictureShapes";
 import { WishPicture } from "@/src/components/pictures/WishPicture";
 import { InkText } from "@/src/components/ui/InkText";
 import { MeasuredArea } from "@/src/components/ui/MeasuredArea";
 import { RoundButton } from "@/src/components/ui/RoundButton";
 import type { WishSource } from "@/src/components/wishes/wishSource";
+import type { Extent } from "@/src/domain/pictureTrim";
 import type { FrozenWish } from "@/src/domain/records";
 import { useFamily } from "@/src/store/familyStore";
 
@@ -25,6 +27,12 @@ function albumOf(target: Target) {
   const pictured = (wishes: FrozenWish[]) =>
     wishes.filter(({ picturePath }) => picturePath !== null);
   return { wishes: pictured(all), start: pictured(all.slice(0, target.place)).length };
+}
+
+/** No larger than the picture itself, since the gallery stops a drag at this view's edges. */
+function FittedPicture({ wish, area }: { wish: FrozenWish; area: Extent }) {
+  const shape = usePictureShapes((known) => known[wish.picturePath ?? ""]);
+  return <WishPicture wish={wish} {...fittedIn(area, shape)} whole bare />;
 }
 
 export function PictureViewerScreen({ route }: StaticScreenProps<Target>) {
@@ -63,7 +71,7 @@ export function PictureViewerScreen({ route }: StaticScreenProps<Target>) {
       }
     >
       <MeasuredArea>
-        {({ width, height }) => (
+        {(area) => (
           <Gallery
             ref={gallery}
             data={wishes}
@@ -74,7 +82,7 @@ export function PictureViewerScreen({ route }: StaticScreenProps<Target>) {
             onIndexChange={setIndex}
             renderItem={(wish, position) => (
               <View aria-hidden={position !== index}>
-                <WishPicture wish={wish} width={width} height={height} whole bare />
+                <FittedPicture wish={wish} area={area} />
               </View>
             )}
           />

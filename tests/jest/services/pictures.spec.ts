@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 import { abandonImport } from "@/src/store/pictures/pictureActions";
 import { releasePictures, sweepPictures } from "@/src/store/pictures/pictureCleanup";
 
-import { cameraPhoto, heicLookalike, pngClaiming } from "../../support/drawnPictures";
+import { cameraPhoto, heicLookalike, os2Bitmap, pngClaiming } from "../../support/drawnPictures";
 import * as fileSystem from "../fakes/fileSystem";
 import { webpOfSize } from "../fakes/imageManipulator";
 import { codedError, failAfter, isAndroid, phone } from "../fakes/phone";
@@ -62,6 +62,11 @@ test.each([
   [
     "a format the device lacks",
     () => (phone.undecodableTypes = ["webp"]) && webpOfSize(9, 9),
+    "could not read that picture",
+  ],
+  [
+    "a bitmap whose header is misread",
+    () => (phone.undecodableTypes = ["bmp"]) && os2Bitmap(64, 91),
     "could not read that picture",
   ],
   [
@@ -164,10 +169,11 @@ test.each([
 });
 
 test.each([
-  [[1170, 9000], "360x720"],
-  [[8000, 1000], "720x360"],
+  [[1170, 9000], "360x1080"],
+  [[1170, 2532], "360x779"],
+  [[8000, 1000], "1080x360"],
   [[3000, 3000], "360x360"],
-  [[1, 5000], "1x2"],
+  [[1, 5000], "1x3"],
 ])("a picture of %j has a thumbnail as sharp as it can be", async (size, thumbnail) => {
   const name = await importPhoto(webpOfSize(...size));
   expect(sizeOf(name.replace(".webp", ".thumb.webp"))).toBe(`${thumbnail} webp`);
