@@ -30,6 +30,7 @@ export function useLeaveGuard({ hasChanges, onDiscard, closeStep }: Options) {
 
   return (save: () => void) =>
     attempt(() => {
+      if (isSaved) return;
       save();
       setIsSaved(true);
     });

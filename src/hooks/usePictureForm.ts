@@ -43,7 +43,12 @@ export function usePictureForm<Fields extends object>(options: Options<Fields>) 
     fields,
     setFields,
     work,
-    saveAndLeave,
+    saveAndLeave: (save: () => void) =>
+      saveAndLeave(() => {
+        save();
+        // A form that leaves in the middle of a pick must not come back at the next launch.
+        work.stop();
+      }),
     change: (change: Partial<Fields>) => setFields((current) => ({ ...current, ...change })),
     pick: (source: PhotoSource, take: PhotoTaker, most?: number) =>
       work.run(async (job) => {

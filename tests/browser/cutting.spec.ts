@@ -5,6 +5,7 @@ import {
   countTouches,
   openList,
   pickerTaps,
+  pickMany,
   saved,
   startWith,
   storedPicture,
@@ -193,8 +194,6 @@ test("Cut another gives the typed words to the first cut, and never the same cut
   await openList(app);
   await startWith(app, await gradient(1200, 900).png().toBuffer());
   await app.field("Title").fill("Kite");
-  await saved(app);
-  await app.tap("Kite");
   await app.tap("Turn and trim");
   await app.tap("Tall", "radio");
   await app.tap("Cut another");
@@ -224,4 +223,124 @@ test("Cut another stops at 100 wishes, and Back then leaves with no question", a
   await app.control("Add a wish").waitFor();
   expect(await titles(app)).toHaveLength(100);
   await expect.poll(app.pictureFiles).toHaveLength(2);
+});
+
+async function storedShapes(app) {
+  const shapes = [];
+  for (const wish of await storedWishes(app)) {
+    const { width, height } = await storedPicture(app, wish);
+    shapes.push(`${wish.title}: ${width}x${height}`);
+  }
+  return shapes;
+}
+
+async function reopenSavedPage(app, file) {
+  await openList(app);
+  await startWith(app, file);
+  await app.field("Title").fill("Page");
+  await saved(app);
+  await app.tap("Page");
+  await app.tap("Turn and trim");
+}
+
+async function cutDollThenAnother(app) {
+  await app.tap("Tall", "radio");
+  await app.tap("Done");
+  await app.field("Title").fill("Doll");
+  await app.tap("Turn and trim");
+  await app.tap("Square", "radio");
+  await app.tap("Cut another");
+  await app.text("2 wishes made").waitFor();
+  await app.tap("Done");
+  await app.control("Add a wish").waitFor();
+}
+
+test("Cut another makes a new wish from a saved page, which stays", async ({ app }) => {
+  await reopenSavedPage(app, await gradient(1200, 900).png().toBuffer());
+  const [before] = await storedWishes(app);
+  await app.tap("Tall", "radio");
+  await app.tap("Cut another");
+  await app.text("1 wish made").waitFor();
+  await app.tap("Square", "radio");
+  await app.tap("Done");
+  await saved(app);
+  expect((await storedWishes(app))[0]).toEqual(before);
+  expect(await storedShapes(app)).toEqual([
+    "Page: 1200x900",
+    "My wish 2: 540x900",
+    "My wish 3: 900x900",
+  ]);
+  await expect.poll(app.pictureFiles).toHaveLength(6);
+});
+
+test("Cut another keeps a cut that was taken with Done, with its name", async ({ app }) => {
+  await openList(app);
+  await openTrim(app, await gradient(1200, 900).png().toBuffer());
+  await cutDollThenAnother(app);
+  expect(await storedShapes(app)).toEqual(["Doll: 540x900", "My wish 2: 900x900"]);
+  await expect.poll(app.pictureFiles).toHaveLength(4);
+});
+
+test("Cut another keeps both a saved page and a cut taken from it with Done", async ({ app }) => {
+  await reopenSavedPage(app, await gradient(1200, 900).png().toBuffer());
+  await cutDollThenAnother(app);
+  expect(await storedShapes(app)).toEqual([
+    "Page: 1200x900",
+    "Doll: 540x900",
+    "My wish 3: 900x900",
+  ]);
+  await expect.poll(app.pictureFiles).toHaveLength(6);
+});
+
+test("scrolling screenshots among several photos open in turn, after the rest", async ({
+  app,
+  page,
+}) => {
+  await openList(app);
+  const copies = await watchPickerCopies(page);
+  const screenshot = await gradient(1170, 9000).png().toBuffer();
+  await pickMany(app, [screenshot, screenshot, await cameraPhoto(400, 300)]);
+  await app.control("Done").waitFor({ timeout: 60_000 });
+  expect(await titles(app)).toHaveLength(3);
+  await app.tap("Done");
+  await app.tap("Save");
+  await app.tap("Wide", "radio");
+  await app.tap("Cut another");
+  await app.text("1 wish made").waitFor();
+  await app.tap("Done");
+  await app.control("Add a wish").waitFor();
+  expect(await storedShapes(app)).toEqual([
+    "My wish 1: 1170x1170",
+    "My wish 2: 1170x702",
+    "My wish 3: 400x300",
+  ]);
+  await expect.poll(app.pictureFiles).toHaveLength(6);
+  await expect.poll(copies).toBe(0);
+});
+
+test.describe("a cut from a saved picture that would be blurry", () => {
+  let shown;
+  test.beforeEach(async ({ app }) => {
+    await reopenSavedPage(app, await page12MP());
+    await app.tap("Square", "radio");
+    await zoomIn(app, 5);
+    await drag(app, 0.8, 0.5);
+    shown = await framed(app);
+    await app.tap("Done");
+    await app.text("This cut would be blurry.").waitFor();
+  });
+
+  test("is made from the original, picked again, with the same frame", async ({ app }) => {
+    await app.pick("Pick the original again", await page12MP());
+    await app.tap("Done");
+    const cut = await saved(app);
+    expect(cut).toMatchObject({ width: 558, height: 558 });
+    expectSamePlaces(await placesIn(cut.file), shown);
+    await expect.poll(app.pictureFiles).toHaveLength(2);
+  });
+
+  test("can be made anyway", async ({ app }) => {
+    await app.tap("Cut anyway");
+    expect(await saved(app)).toMatchObject({ width: 223, height: 223 });
+  });
 });

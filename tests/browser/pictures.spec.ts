@@ -6,6 +6,7 @@ import {
   avifWithoutMdat,
   cameraPhoto,
   heicLookalike,
+  os2Bitmap,
   pngClaiming,
   quarters,
   QUARTERS,
@@ -47,6 +48,7 @@ test("each format is read by its bytes, and never enlarged", async ({ app }) => 
     "panorama.jpg": [await quarters(4096, 512).jpeg({ progressive: true }).toBuffer(), 1600, 200],
     "no-end-marker.jpg": [Buffer.concat([photo.subarray(0, -2), SAMSUNG_TRAILER]), 400, 300],
     "no-mdat.avif": [await avifWithoutMdat(400, 300), 400, 300],
+    "os2.bmp": [os2Bitmap(64, 91), 64, 91],
     "with-video.jpg": [Buffer.concat([photo, Buffer.alloc(5_000, 7)]), 400, 300],
   };
   for (const [name, [file, width, height]] of Object.entries(kinds)) {
@@ -141,6 +143,36 @@ test("an automatic title follows the picture, and a typed one stays", async ({ a
   }
   await app.tap("Save");
   await expect.poll(() => titles(app)).toEqual(["Unicorn", "My wish 3", "Robot"]);
+});
+
+test("a typed title stays after saving, even if it is its toy's name", async ({ app, page }) => {
+  await openList(app);
+  await app.tap("Start with a toy");
+  await app.field("Title").fill("Bicycle");
+  await app.tap("Bicycle", "radio");
+  await app.tap("Save");
+  await expect.poll(() => titles(app)).toEqual(["Bicycle"]);
+  await page.reload();
+  await app.postbox("Pip");
+  await app.tap("Bicycle");
+  await app.pick("Choose a picture", await cameraPhoto(400, 300));
+  expect(await saved(app)).toMatchObject({ width: 400 });
+  expect(await titles(app)).toEqual(["Bicycle"]);
+});
+
+test("a toy's name can be added to, or rubbed out", async ({ app, page }) => {
+  await openList(app);
+  await app.tap("Start with a toy");
+  await app.tap("Teddy bear", "radio");
+  await app.tap("Save");
+  await app.tap("Teddy bear");
+  await app.tapOn(app.field("Title"));
+  await page.keyboard.type(" pink");
+  await expect(app.field("Title")).toHaveValue("Teddy bear pink");
+  await app.field("Title").clear();
+  await page.keyboard.type("Ted");
+  await app.tap("Save");
+  await expect.poll(() => titles(app)).toEqual(["Ted"]);
 });
 
 test("on a small screen, the toy box and a picture's message come into view", async ({

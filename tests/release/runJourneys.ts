@@ -4,6 +4,7 @@ import "./pretendPlatform";
 import assert from "node:assert/strict";
 import { readdirSync } from "node:fs";
 
+import { assertCleanRelaunch } from "./cleanRelaunch";
 import { JourneyApp } from "./journeyApp";
 import { clock } from "./native/eventLoop";
 import { bundleIn, PLATFORM } from "./releaseApp";
@@ -31,7 +32,9 @@ async function main() {
     resetPhone();
     clock.now = firstDay;
     try {
-      await journey(new JourneyApp(bundle));
+      const app = new JourneyApp(bundle);
+      await journey(app);
+      await assertCleanRelaunch(app);
       console.log(`ok      ${PLATFORM}: ${name}`);
     } catch (error) {
       failures += 1;

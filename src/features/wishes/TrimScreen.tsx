@@ -15,23 +15,28 @@ import { withShape, withTurn, withZoom, type Framing } from "@/src/domain/pictur
 import { countInWords } from "@/src/domain/text";
 import type { PictureWork } from "@/src/hooks/usePictureWork";
 
+import { BlurOffer } from "./components/BlurOffer";
 import { Cropper, type CropperHandle } from "./components/Cropper";
 import { ShapeChoices } from "./components/ShapeChoices";
 import type { Cut } from "./hooks/useCutting";
 import type { Page } from "./hooks/useOriginal";
 
+type Cutter = (page: Page, framing: Framing) => void;
+
 type Props = {
   page: Page;
   cuts: Cut[];
   work: PictureWork;
-  onDone: (page: Page, framing: Framing) => void;
-  onCutAnother: (page: Page, framing: Framing) => void;
+  wouldBlur: (page: Page, framing: Framing) => boolean;
+  onDone: Cutter;
+  onCutAnother: Cutter;
+  onPickOriginal: (framing: Framing) => void;
 };
 
 const ZOOM_STEP = 1.4;
 
 /** A step of the wish editor, which keeps the original and the typed fields meanwhile. */
-export function TrimScreen({ page, cuts, work, onDone, onCutAnother }: Props) {
+export function TrimScreen({ page, cuts, work, wouldBlur, onPickOriginal, ...cutters }: Props) {
   const { primary } = usePalette();
   const cropper = useRef<CropperHandle>(null);
   const [framing, setFraming] = useState(page.start);
@@ -43,6 +48,73 @@ export function TrimScreen({ page, cuts, work, onDone, onCutAnother }: Props) {
     if (keepsItsFrame) cropper.current?.show(next);
     setFraming(next);
   };
+
+  // The button whose cut waits for an answer to the offer. Cut anyway holds for the whole page.
+  const [waiting, setWaiting] = useState<keyof typeof cutters>();
+  const [acceptsBlur, setAcceptsBlur] = useState(false);
+  const cutOrOffer = (button: keyof typeof cutters) => {
+    if (acceptsBlur || !wouldBlur(page, shown())) return cutters[button](page, shown());
+    setFraming(shown());
+    setWaiting(button);
+  };
+  const offer = waiting && (
+    <BlurOffer
+      isBusy={work.isBusy}
+      onPick={() => onPickOriginal(shown())}
+      onCutAnyway={() => {
+        setWaiting(undefined);
+        setAcceptsBlur(true);
+        cutters[waiting](page, shown());
+      }}
+    />
+  );
+
+  const controls = (
+    <>
+      <ShapeChoices
+        chosen={framing.shape}
+        onChoose={(shape) => reframe(withShape(shown(), shape))}
+      />
+      <ButtonRow>
+        <TileButton
+          label="Turn"
+          icon="rotate-right"
+          repeats
+          onPress={() => reframe(withTurn(shown()))}
+        />
+        <TileButton
+          label="Zoom out"
+          icon="magnify-minus-outline"
+          repeats
+          onPress={() => reframe(withZoom(shown(), 1 / ZOOM_STEP))}
+        />
+        <TileButton
+          label="Zoom in"
+          icon="magnify-plus-outline"
+          repeats
+          onPress={() => reframe(withZoom(shown(), ZOOM_STEP))}
+        />
+      </ButtonRow>
+      <ButtonRow>
+        <ActionButton
+          label="Cut another"
+          icon="content-cut"
+          tone="pine"
+          outlined
+          disabled={work.isBusy}
+          onPress={() => cutOrOffer("onCutAnother")}
+          style={[rowStyles.grow, styles.level]}
+        />
+        <ActionButton
+          label="Done"
+          icon="check"
+          disabled={work.isBusy}
+          onPress={() => cutOrOffer("onDone")}
+          style={rowStyles.grow}
+        />
+      </ButtonRow>
+    </>
+  );
 
   const lastCut = cuts.at(-1);
   const tally = lastCut && (
@@ -67,48 +139,7 @@ export function TrimScreen({ page, cuts, work, onDone, onCutAnother }: Props) {
       footer={
         <>
           {work.problem && <Notice message={work.problem.message} />}
-          <ShapeChoices
-            chosen={framing.shape}
-            onChoose={(shape) => reframe(withShape(shown(), shape))}
-          />
-          <ButtonRow>
-            <TileButton
-              label="Turn"
-              icon="rotate-right"
-              repeats
-              onPress={() => reframe(withTurn(shown()))}
-            />
-            <TileButton
-              label="Zoom out"
-              icon="magnify-minus-outline"
-              repeats
-              onPress={() => reframe(withZoom(shown(), 1 / ZOOM_STEP))}
-            />
-            <TileButton
-              label="Zoom in"
-              icon="magnify-plus-outline"
-              repeats
-              onPress={() => reframe(withZoom(shown(), ZOOM_STEP))}
-            />
-          </ButtonRow>
-          <ButtonRow>
-            <ActionButton
-              label="Cut another"
-              icon="content-cut"
-              tone="pine"
-              outlined
-              disabled={work.isBusy}
-              onPress={() => onCutAnother(page, shown())}
-              style={[rowStyles.grow, styles.level]}
-            />
-            <ActionButton
-              label="Done"
-              icon="check"
-              disabled={work.isBusy}
-              onPress={() => onDone(page, shown())}
-              style={rowStyles.grow}
-            />
-          </ButtonRow>
+          {offer ?? controls}
         </>
       }
     >
@@ -121,7 +152,10 @@ export function TrimScreen({ page, cuts, work, onDone, onCutAnother }: Props) {
             area={area}
             framing={framing}
             taken={cuts.map(({ frame }) => frame)}
-            onMoved={() => cropper.current && setFraming(cropper.current.read())}
+            onMoved={() => {
+              if (cropper.current) setFraming(cropper.current.read());
+              setWaiting(undefined);
+            }}
           />
         )}
       </MeasuredArea>

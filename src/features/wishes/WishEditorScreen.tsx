@@ -7,9 +7,11 @@ import { ActionButton } from "@/src/components/ui/ActionButton";
 import { FormField } from "@/src/components/ui/FormField";
 import { Glyph } from "@/src/components/ui/Glyph";
 import { InkText } from "@/src/components/ui/InkText";
+import { Notice } from "@/src/components/ui/Notice";
 import { Tappable } from "@/src/components/ui/Tappable";
 import { themed } from "@/src/components/ui/themed";
 import type { Postbox, Wish } from "@/src/domain/records";
+import { toyOf } from "@/src/domain/toys";
 import { usePostbox, usePostboxPart } from "@/src/hooks/usePostbox";
 
 import { PicturePanel } from "./components/PicturePanel";
@@ -38,9 +40,12 @@ function WishForm({ postbox, wishes, target }: FormProps) {
   if (original.page) {
     return (
       <TrimScreen
+        key={original.page.address}
         page={original.page}
         cuts={cutting.cuts}
         work={work}
+        wouldBlur={cutting.wouldBlur}
+        onPickOriginal={form.pickOriginal}
         onDone={cutting.finish}
         onCutAnother={cutting.cutAnother}
       />
@@ -52,6 +57,13 @@ function WishForm({ postbox, wishes, target }: FormProps) {
       title={target.wishId && !form.isNew ? "Change my wish" : "A new wish"}
       footer={<ActionButton label="Save" icon="check" disabled={work.isBusy} onPress={form.save} />}
     >
+      {form.hasWaitingPhotos && (
+        <Notice
+          tone="pine"
+          icon="image-outline"
+          message="Your pictures are here. Save adds them."
+        />
+      )}
       <PicturePanel
         wish={{ picturePath, title: fields.title || form.automaticTitle }}
         work={work}
@@ -63,6 +75,7 @@ function WishForm({ postbox, wishes, target }: FormProps) {
       <TitleField
         typed={fields.title}
         automatic={form.automaticTitle}
+        isWorthKeeping={toyOf(picturePath) !== undefined}
         problem={problems.title}
         onType={form.typeTitle}
       />

@@ -3,6 +3,7 @@ import { MAX_WISHES } from "@/src/domain/limits";
 import type { Wish, WishFields } from "@/src/domain/records";
 import { Refusal } from "@/src/domain/refusal";
 import { isBlank } from "@/src/domain/text";
+import { withTitle } from "@/src/domain/wishTitles";
 import { newId } from "@/src/services/idService";
 
 import { changedNow, editableContents, updateContents } from "../familyStore";
@@ -46,17 +47,23 @@ export function requireRoomForWish(postboxId: string) {
   refuseIfUnreadable(wishesKey(postboxId));
 }
 
+/** A wish that has a picture may leave its title blank. `own` is the wish before an edit. */
+function acceptFields(postboxId: string, fields: WishFields, own?: Wish) {
+  const { isTitleTyped, ...titled } = withTitle(fields, editableContents(postboxId).wishes, own);
+  return { ...acceptWish(titled, own?.link), isTitleTyped };
+}
+
 export function addWish(postboxId: string, fields: WishFields) {
   requireRoomForWish(postboxId);
   const { wishes } = editableContents(postboxId);
   const made = changedNow(postboxId);
-  const wish = { id: newId(), postboxId, ...acceptWish(fields), order: wishes.length };
+  const wish = { id: newId(), postboxId, ...acceptFields(postboxId, fields), order: wishes.length };
   saveWishes(postboxId, [...wishes, { ...wish, createdAt: made.updatedAt, ...made }]);
   return wish.id;
 }
 
 export const editWish = (postboxId: string, wishId: string, fields: WishFields) =>
-  changeWish(postboxId, wishId, ({ link }) => acceptWish(fields, link));
+  changeWish(postboxId, wishId, (own) => acceptFields(postboxId, fields, own));
 
 /** One write for all of them. A blank title keeps the old one, and a bad one changes nothing. */
 export function renameWishes(postboxId: string, titlesByWishId: Record<string, string>) {
@@ -68,7 +75,7 @@ export function renameWishes(postboxId: string, titlesByWishId: Record<string, s
     const fields = { ...wish, title: typed, link: wish.link ?? "" };
     const { title, note, link } = acceptWish(fields, wish.link);
     const isSame = title === wish.title && note === wish.note && link === wish.link;
-    return isSame ? wish : { ...wish, title, note, link, ...changed };
+    return isSame ? wish : { ...wish, title, note, link, isTitleTyped: true, ...changed };
   });
   if (renamed.some((wish, at) => wish !== wishes[at])) saveWishes(postboxId, renamed);
 }

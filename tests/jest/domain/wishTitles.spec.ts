@@ -1,3 +1,5 @@
+import toys from "@/assets/art/toys.json";
+import { TOY_IDS, toyPhrase } from "@/src/domain/toys";
 import { automaticTitle, isUnnamedPhoto, typedTitleOf } from "@/src/domain/wishTitles";
 
 const wish = (title, picturePath = "a.webp") => ({ title, picturePath });
@@ -9,6 +11,9 @@ test.each([
   [wish("Robot", "toy:robot"), false, ""],
   [wish("Robot", "toy:unicorn"), false, "Robot"],
   [wish("Robot"), false, "Robot"],
+  [{ ...wish("Robot", "toy:robot"), isTitleTyped: true }, false, "Robot"],
+  [{ ...wish("My wish 3"), isTitleTyped: true }, false, "My wish 3"],
+  [{ ...wish("My wish 3"), isTitleTyped: false }, true, ""],
 ])("%j: unnamed photo %s, typed %j", (saved, isUnnamed, typed) => {
   expect([isUnnamedPhoto(saved), typedTitleOf(saved)]).toEqual([isUnnamed, typed]);
 });
@@ -23,4 +28,10 @@ test("a wish keeps its number through another photo, and loses it with its pictu
   const own = wish("My wish 7");
   const titles = ["b.webp", "toy:robot", null].map((path) => automaticTitle(path, [own], own));
   expect(titles).toEqual(["My wish 7", "Robot", ""]);
+});
+
+test("each of the 20 toys has a drawing, and the article that its name takes", () => {
+  expect([TOY_IDS.length, Object.keys(toys)]).toEqual([20, TOY_IDS]);
+  for (const phrase of TOY_IDS.map(toyPhrase))
+    expect(phrase).toMatch(/^(a [^aeio][a-z' ]*[^s]|some [a-z ]*s)$/);
 });

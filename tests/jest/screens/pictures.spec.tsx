@@ -169,3 +169,48 @@ test("a shop's share text pasted over an automatic title fills the title and the
   expect(screen.getByLabelText("Title")).toHaveDisplayValue("Red kite");
   expect(screen.getByLabelText("Link")).toHaveDisplayValue("https://shop.example/kite");
 });
+
+describe("words typed while several slow photos arrive", () => {
+  const PHOTO = webpOfSize(40, 30);
+  const BAD = Buffer.from("Dear Santa");
+  const TYPED = { title: "Kite", note: "Red", isTitleTyped: true };
+  const added = () => storedRecords("wishes:")[0].slice(1);
+
+  async function typeUntilTheyArrive(photos, link = "") {
+    let arrive;
+    await openList();
+    await pick("Start with a picture", new Promise((resolve) => (arrive = resolve)));
+    for (const [field, text] of Object.entries({ Title: "Kite", Note: "Red", Link: link }))
+      type(field, text);
+    arrive(photos);
+    await wait();
+    await wait();
+  }
+
+  test("go to the first wish that is made", async () => {
+    await typeUntilTheyArrive([BAD, PHOTO, PHOTO]);
+    expect(added()).toMatchObject([
+      { ...TYPED, picturePath: expect.any(String) },
+      { title: "My wish 3", note: "", isTitleTyped: false },
+    ]);
+    expect(storedRecords("interrupted")).toEqual([]);
+  });
+
+  test("are kept if no photo can be read", async () => {
+    await typeUntilTheyArrive([BAD, BAD]);
+    expect(added()).toMatchObject([{ ...TYPED, picturePath: null }]);
+  });
+
+  test("are put right first if they must be, and the photos wait", async () => {
+    await typeUntilTheyArrive([PHOTO, PHOTO], "ftp://shop.example");
+    expect(screen.getByText(/^Only website links/)).toBeOnTheScreen();
+    expect(added()).toEqual([]);
+    type("Link", "https://shop.example/kite");
+    await press("Save");
+    expect(added()).toMatchObject([
+      { ...TYPED, link: "https://shop.example/kite" },
+      { link: null },
+    ]);
+    expect(filesIn("cache/")).toEqual([]);
+  });
+});

@@ -1,5 +1,5 @@
 import { deleteAllData } from "@/src/store/actions/familyDeletion";
-import { addWish, renameWishes } from "@/src/store/actions/wishActions";
+import { addWish, deleteWish, renameWishes } from "@/src/store/actions/wishActions";
 import { addPhotoWishes } from "@/src/store/pictures/photoBatchActions";
 import { closeBatch, usePhotoBatches } from "@/src/store/pictures/photoBatchStore";
 
@@ -68,6 +68,22 @@ test("a list that fills meanwhile ends the work, and says how many were left", a
   expect(toasts).toEqual([expect.stringMatching(/^3 pictures were not added. This list is full/)]);
   await expectNoFileLeftOver();
 });
+
+test.each([
+  ["its wish", () => deleteWish(pip, wishes()[0].id)],
+  ["everything", () => deleteAllData()],
+])(
+  "a long screenshot's original waits to be trimmed, until %s is deleted",
+  async (_what, remove) => {
+    await addPhotoWishes(pip, [
+      writeToCache("ImagePicker", "png", webpOfSize(1170, 9000)),
+      ...picked(1),
+    ]);
+    expect(filesIn("cache/")).toHaveLength(1);
+    await remove();
+    expect(filesIn("cache/")).toEqual([]);
+  },
+);
 
 test("Delete All Data in the middle leaves nothing", async () => {
   atPhoto(2, deleteAllData);

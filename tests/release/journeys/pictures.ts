@@ -54,6 +54,33 @@ export const pictureJourneys = {
     assert(phone.peakPixels < 2 * 1600 * 800, `${phone.peakPixels} pixels were held at once.`);
   },
 
+  async "a scrolling screenshot among several photos is trimmed from its original"(app) {
+    await startWith(app, [webpOfSize(1170, 9000), ...photos(1)]);
+    await app.tap("Done");
+    await app.tap("Save");
+    await settleWithNoLeftovers(app);
+    assert.deepEqual(storedHeights(), [1170, 800]);
+  },
+
+  async "a blurry cut from a saved page is made from the original, and the page stays"(app) {
+    await startWith(app, webpOfSize(4000, 3000));
+    await app.find("Turn and trim");
+    for (const control of [
+      "Save",
+      "My wish 1",
+      "Turn and trim",
+      ...Array(5).fill("Zoom in"),
+      "Cut another",
+    ])
+      await app.tap(control, "button");
+    await app.pick("Pick the original again", webpOfSize(4000, 3000));
+    await app.tap("Cut another");
+    await app.read("1 wish made");
+    await app.tap("Done");
+    await settleWithNoLeftovers(app);
+    assert.deepEqual(storedHeights(), [1200, 558]);
+  },
+
   async "a bad file costs only itself, and leaves no file"(app) {
     await startWith(app, photos(2).toSpliced(1, 0, Buffer.from("a shopping list")));
     await app.read(/^Picture 2: That file is not a picture/);
@@ -114,6 +141,8 @@ export const pictureJourneys = {
       assert.equal(phone.prompts, prompts);
     }
     assert.equal(phone.pickersShown, 3);
+    await app.tap("Save");
+    await settleWithNoLeftovers(app);
   },
 
   ...(isAndroid && {

@@ -1,4 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useCallback } from "react";
 
 import scenes from "@/assets/art/scenes.json";
 import { ChildPage } from "@/src/components/ChildPage";
@@ -11,6 +12,7 @@ import { Spotlight } from "@/src/components/ui/Spotlight";
 import type { Postbox } from "@/src/domain/records";
 import { useWishIds } from "@/src/hooks/usePostbox";
 import { requireRoomForWish } from "@/src/store/actions/wishActions";
+import { useNextWishToTrim } from "@/src/store/pictures/longScreenshots";
 import { useIsAddingPhotos } from "@/src/store/pictures/photoBatchStore";
 import { attempt } from "@/src/store/ui/toastStore";
 
@@ -24,6 +26,17 @@ export function OpenWishList({ postbox }: { postbox: Postbox }) {
   const postboxId = postbox.id;
   const wishIds = useWishIds(postboxId);
   const isAddingPhotos = useIsAddingPhotos(postboxId);
+  const wishToTrim = useNextWishToTrim(postboxId);
+  useFocusEffect(
+    useCallback(() => {
+      if (!wishToTrim || isAddingPhotos) return;
+      navigation.navigate("WishEditor", {
+        postboxId,
+        wishId: wishToTrim,
+        startWith: "longScreenshot",
+      });
+    }, [navigation, postboxId, wishToTrim, isAddingPhotos]),
+  );
   if (!wishIds) return <ChildPage {...PAGE} postbox={postbox} fixed />;
 
   // The list is readied while the first photo is decoded, so that its card shows at once.

@@ -5,23 +5,29 @@ import { FormField } from "@/src/components/ui/FormField";
 type Props = {
   typed: string;
   automatic: string;
+  /** The automatic title is a toy's name, and not just a number. */
+  isWorthKeeping: boolean;
   problem: string | undefined;
   onType: (title: string) => void;
 };
 
-/** An automatic title steps back to a hint while the child is in the field, so typing replaces it. */
-export function TitleField({ typed, automatic, problem, onType }: Props) {
-  const [hasFocus, setHasFocus] = useState(false);
+/** A toy's name can be added to. A number steps back to a hint, so that typing replaces it. */
+export function TitleField({ typed, automatic, isWorthKeeping, problem, onType }: Props) {
+  const [stage, setStage] = useState<"away" | "entered" | "typing">("away");
+  const showsAutomatic = stage === "away" || (stage === "entered" && isWorthKeeping);
   return (
     <FormField
       label="Title"
       placeholder={automatic || "What would you love?"}
-      value={hasFocus ? typed : typed || automatic}
+      value={showsAutomatic ? typed || automatic : typed}
       problem={problem}
       returnKeyType="done"
-      onFocus={() => setHasFocus(true)}
-      onBlur={() => setHasFocus(false)}
-      onChangeText={onType}
+      onFocus={() => setStage("entered")}
+      onBlur={() => setStage("away")}
+      onChangeText={(title) => {
+        setStage("typing");
+        onType(title);
+      }}
     />
   );
 }

@@ -1,30 +1,36 @@
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 
 import { requireRoomForWish, roomForWishes } from "@/src/store/actions/wishActions";
-import { addPhotoWishes } from "@/src/store/pictures/photoBatchActions";
 import { endJob, startJob, type PictureJob } from "@/src/store/pictures/pictureJobs";
 
-type TooMany = { addresses: string[]; room: number; owningJob: PictureJob };
+type Picked = { addresses: string[]; room: number; owningJob: PictureJob };
 
-/** Hands several photos to the list and leaves the editor, asking first if they do not all fit. */
-export function useManyPhotos(postboxId: string, saveAndLeave: (save: () => void) => unknown) {
-  const [tooMany, setTooMany] = useState<TooMany>();
-  useEffect(() => tooMany && (() => endJob(tooMany.owningJob)), [tooMany]);
+/**
+ * Holds several photos for the editor, and asks first if they do not all fit. `onReady` sees the
+ * form as it is by then, with whatever was typed while they were on their way.
+ */
+export function useManyPhotos(postboxId: string, onReady: (addresses: string[]) => void) {
+  const [picked, setPicked] = useState<Picked>();
+  const owningJob = picked?.owningJob;
+  useEffect(() => owningJob && (() => endJob(owningJob)), [owningJob]);
 
-  const add = (addresses: string[]) =>
-    void saveAndLeave(() => void addPhotoWishes(postboxId, addresses));
+  const ready = picked && picked.addresses.length <= picked.room ? picked.addresses : undefined;
+  const handOver = useEffectEvent(onReady);
+  useEffect(() => {
+    if (ready) handOver(ready);
+  }, [ready]);
 
   return {
+    ready,
     take: (addresses: string[]) => {
       requireRoomForWish(postboxId);
-      const room = roomForWishes(postboxId);
-      if (addresses.length <= room) add(addresses);
-      else setTooMany({ addresses, room, owningJob: startJob(addresses) });
+      setPicked({ addresses, room: roomForWishes(postboxId), owningJob: startJob(addresses) });
     },
-    roomQuestion: tooMany && {
-      chosen: tooMany.addresses.length,
-      room: tooMany.room,
-      onAdd: () => add(tooMany.addresses.slice(0, tooMany.room)),
-    },
+    roomQuestion: picked &&
+      !ready && {
+        chosen: picked.addresses.length,
+        room: picked.room,
+        onAdd: () => setPicked({ ...picked, addresses: picked.addresses.slice(0, picked.room) }),
+      },
   };
 }
