@@ -177,6 +177,15 @@ test.describe("in a short list", () => {
     await expect.poll(() => placeOf(app, "Drum")).toBe(1);
   });
 
+  test("a flick past the foot lands last", async ({ app }) => {
+    const finger = await pickUp(app, "Red bike");
+    await finger.move({ y: (await topOf(app, "Red bike")) + 60 });
+    for (const y of [690, 695]) await finger.move({ y }, 1);
+    await app.page.waitForTimeout(100);
+    await finger.lift();
+    await expect.poll(() => placeOf(app, "Red bike")).toBe(3);
+  });
+
   test("stars on different cards work in quick succession", async ({ app, page }) => {
     const stars = TITLES.map((title) => app.control(`Favourite: ${title}`, "checkbox"));
     for (const { x, y } of await Promise.all(stars.map((star) => app.centreOf(star))))
