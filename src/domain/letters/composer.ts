@@ -2,7 +2,14 @@
 import { seasonAt } from "../christmasDates";
 import type { Draft, Postbox, Wish } from "../records";
 import { isBlank } from "../text";
-import { appWordsOf, EMPTY_DRAFT, separatedBy, withPieces, type Addition, type Piece } from "./draftEdits";
+import {
+  appWordsOf,
+  EMPTY_DRAFT,
+  separatedBy,
+  withPieces,
+  type Addition,
+  type Piece,
+} from "./draftEdits";
 import { appsEndingOf, endingOf, withParagraphAt } from "./ending";
 import { followingList, isAboutWishes, wishSentencesFor } from "./following";
 import { childsWords, GREETING, STARTERS, unfinishedStarters, type Starter } from "./starters";
@@ -42,7 +49,10 @@ function wholeLetter(draft: Draft, postbox: Postbox, wishes: Wish[], today: Date
   // Written once a season is over, it is the next one's letter.
   const writer = { id: postbox.id, season: Math.max(postbox.season, seasonAt(today)) };
   return startedWith([
-    ...separatedBy(" ", [stockSentence("opening", writer), ...wishSentencesFor(EMPTY_DRAFT, wishes)]),
+    ...separatedBy(" ", [
+      stockSentence("opening", writer),
+      ...wishSentencesFor(EMPTY_DRAFT, wishes),
+    ]),
     ...unfinishedStarters(draft).map(({ words }) => `\n\n${words} `),
     "\n\n",
     ...separatedBy(" ", [stockSentence("thanks", writer), stockSentence("farewell", writer)]),
@@ -65,7 +75,12 @@ function withWishes(draft: Draft, postbox: Postbox, wishes: Wish[], ownWords: st
 }
 
 /** All of an empty letter, and only the wishes among the child's own words. */
-export function withComposedLetter(before: Draft, postbox: Postbox, wishes: Wish[], today: Date): Addition {
+export function withComposedLetter(
+  before: Draft,
+  postbox: Postbox,
+  wishes: Wish[],
+  today: Date,
+): Addition {
   const ownWords = childsWords(before);
   const draft =
     ownWords === ""

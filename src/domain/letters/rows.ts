@@ -7,7 +7,9 @@ export const ROW_LIMITS = { units: 1_000, lines: 20 };
 function firstRow(fitting: string, next: string) {
   const withNext = fitting + next;
   const sentenceEnd = Math.max(...[". ", "! ", "? "].map((mark) => withNext.lastIndexOf(mark))) + 1;
-  const gap = [withNext.lastIndexOf("\n"), sentenceEnd, withNext.lastIndexOf(" ")].find((at) => at > 0);
+  const gap = [withNext.lastIndexOf("\n"), sentenceEnd, withNext.lastIndexOf(" ")].find(
+    (at) => at > 0,
+  );
   if (gap !== undefined) return { row: fitting.slice(0, gap), used: gap + 1 };
   // The last two may be the start of one character that goes on.
   const row = collectGraphemes(fitting).slice(0, -2).join("") || fitting;
@@ -17,7 +19,7 @@ function firstRow(fitting: string, next: string) {
 /** Each row starts a new line, in place of the line break or space at which it was cut. */
 export function letterRowsOf(body: string) {
   const rows: string[] = [];
-  for (let rest = body; rest !== ""; ) {
+  for (let rest = body; rest !== "";) {
     const fitting = rest.slice(0, ROW_LIMITS.units).split("\n", ROW_LIMITS.lines).join("\n");
     if (fitting === rest) return [...rows, rest];
     const { row, used } = firstRow(fitting, rest.charAt(fitting.length));

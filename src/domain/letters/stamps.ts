@@ -1,7 +1,10 @@
 /** A letter's postage stamp is the child's avatar or photo of the day that it was sealed. */
 import type { Portrait, Postbox, SealedLetter } from "../records";
 
-export const portraitOf = ({ avatarId, photoPath }: Portrait): Portrait => ({ avatarId, photoPath });
+export const portraitOf = ({ avatarId, photoPath }: Portrait): Portrait => ({
+  avatarId,
+  photoPath,
+});
 
 export const stampOf = (letter: Pick<SealedLetter, "stamp">, postbox: Postbox): Portrait =>
   letter.stamp ?? postbox.earlierStamp ?? postbox;

@@ -5,7 +5,13 @@ import { tidyLine } from "@/src/domain/text";
 import { now } from "@/src/services/clockService";
 import { newPostboxId } from "@/src/services/idService";
 
-import { EMPTY_CONTENTS, everySealOf, existingPostbox, postboxesWith, useFamily } from "../familyStore";
+import {
+  EMPTY_CONTENTS,
+  everySealOf,
+  existingPostbox,
+  postboxesWith,
+  useFamily,
+} from "../familyStore";
 import { requireParent } from "../parentGate";
 import { POSTBOXES_KEY, wishesKey } from "../persistence/storageKeys";
 import { saveRecords } from "../persistence/storedRecords";

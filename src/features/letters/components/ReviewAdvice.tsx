@@ -29,7 +29,12 @@ export function ReviewAdvice({ postbox, draft, wishes, problem, isEmpty }: Props
   const [unnamed, ...moreUnnamed] = wishes.filter(isUnnamedPhoto);
 
   const backToLetter = (
-    <ActionButton label="Back to my letter" icon="pencil-outline" outlined onPress={() => navigation.goBack()} />
+    <ActionButton
+      label="Back to my letter"
+      icon="pencil-outline"
+      outlined
+      onPress={() => navigation.goBack()}
+    />
   );
 
   if (problem !== undefined) {
@@ -47,7 +52,9 @@ export function ReviewAdvice({ postbox, draft, wishes, problem, isEmpty }: Props
     );
   }
   if (gone.length > 0) {
-    const names = joinWithAnd(gone.map((name) => (name === PHOTO_NAME ? "a picture" : quoted(name))));
+    const names = joinWithAnd(
+      gone.map((name) => (name === PHOTO_NAME ? "a picture" : quoted(name))),
+    );
     const message = `Your letter still mentions ${names}, which ${gone.length > 1 ? "are" : "is"} not on your list any more.`;
     return (
       <Notice tone="gold" icon="gift-outline" message={message}>

@@ -64,16 +64,18 @@ export function SealCeremony({ letter, postbox, onDone }: Props) {
   return (
     <View style={styles.stage}>
       <ColourScheme value="light">
-        <Posting width={width} time={posting}><FoldingEnvelope letter={letter} postbox={postbox} width={width} time={folding}>
-          {step !== "folding" && (
-            <Wax
-              side={width * 0.36}
-              isStamped={isStamped}
-              isStill={isStill}
-              onPress={() => setStep("stamped")}
-            />
-          )}
-        </FoldingEnvelope></Posting>
+        <Posting width={width} time={posting}>
+          <FoldingEnvelope letter={letter} postbox={postbox} width={width} time={folding}>
+            {step !== "folding" && (
+              <Wax
+                side={width * 0.36}
+                isStamped={isStamped}
+                isStill={isStill}
+                onPress={() => setStep("stamped")}
+              />
+            )}
+          </FoldingEnvelope>
+        </Posting>
       </ColourScheme>
       <SpokenText look="hero" centred maxFontSizeMultiplier={1.2}>
         {STEPS[step].caption}

@@ -14,9 +14,12 @@ export function PaperTrim({ width }: { width: number }) {
 }
 
 type Props = {
- end?: "top" | "bottom";
- /** The next slice goes on with the same text. */
- runsOn?: boolean; paperWidth: number; children: ReactNode };
+  end?: "top" | "bottom";
+  /** The next slice goes on with the same text. */
+  runsOn?: boolean;
+  paperWidth: number;
+  children: ReactNode;
+};
 
 /** A slice of the sheet, which is drawn in slices so that a long one stays quick. */
 export function PaperStrip({ end, runsOn, paperWidth, children }: Props) {
