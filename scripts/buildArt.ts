@@ -7,6 +7,7 @@ import { AVATARS } from "@/src/domain/avatars";
 import { TOY_IDS } from "@/src/domain/toys";
 
 import * as art from "./drawings";
+import { familyPostbox } from "./postboxDrawing";
 import { toyDrawing } from "./toyDrawings";
 
 // iOS's SVG renderer is reported to misdraw minified arcs, so paths are rewritten as curves.
@@ -51,6 +52,10 @@ async function main() {
     envelopeBack: art.svg(240, 160, art.envelope.back),
     envelopePocket: art.svg(240, 160, art.envelope.pocket),
     envelopeFlap: art.svg(240, 160, art.envelope.flap),
+  });
+  writeSet("postbox", {
+    top: art.svg(200, 300, familyPostbox.top),
+    front: art.svg(200, 300, familyPostbox.front),
   });
 
   const mark = art.placed(art.sealedEnvelope, 26, 34, 0.2);
