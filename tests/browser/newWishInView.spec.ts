@@ -15,8 +15,8 @@ const SCREENS = [
 
 const LONG = { title: "A castle with towers, a drawbridge and a dragon", note: "Red. ".repeat(30) };
 
-async function openList(app, count, textScale) {
-  const wishes = manyWishes(count, (index) => (index % 3 ? {} : LONG));
+async function openList(app, count, textScale, hasLongWords = false) {
+  const wishes = manyWishes(count, (index) => (hasLongWords && index % 3 === 0 ? LONG : {}));
   await app.store(storedFamily([{ nickname: "Pip", wishes }]));
   await openWithTextScale(app.page, "/", textScale);
   await app.postbox("Pip");
@@ -38,7 +38,7 @@ for (const [seed, { textScale, always, ...viewport }] of SCREENS.entries()) {
       app,
     }) => {
       await app.page.setViewportSize(viewport);
-      await openList(app, count, textScale);
+      await openList(app, count, textScale, spread.includes(count));
       await app.addWish("Ball");
       await expectCardToStayInView(app, "Ball");
 

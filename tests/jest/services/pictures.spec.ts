@@ -1,11 +1,11 @@
 import { imageSize } from "image-size";
 import { Platform } from "react-native";
 
+import { pictureAddress } from "@/src/services/pictureFileService";
 import { abandonImport } from "@/src/store/pictures/pictureActions";
 import { releasePictures, sweepPictures } from "@/src/store/pictures/pictureCleanup";
 
 import { cameraPhoto, heicLookalike, os2Bitmap, pngClaiming } from "../../support/drawnPictures";
-import * as fileSystem from "../fakes/fileSystem";
 import { webpOfSize } from "../fakes/imageManipulator";
 import { codedError, failAfter, isAndroid, phone } from "../fakes/phone";
 import {
@@ -195,13 +195,7 @@ test("pictures are found after the document folder moves", async () => {
   phone.container = "file:///containers/after-update/";
   await relaunch();
   const [{ picturePath }] = (await everythingVisible()).postboxes[0].wishes;
-  // It moves between launches, and a launch evaluates the service anew.
-  let service;
-  jest.isolateModules(() => {
-    jest.doMock("expo-file-system", () => fileSystem);
-    service = jest.requireActual("@/src/services/pictureFileService");
-  });
-  expect(await service.pictureAddress(picturePath)).toBe(
+  expect(await pictureAddress(picturePath)).toBe(
     `file:///containers/after-update/documents/pictures/${picturePath}`,
   );
 });

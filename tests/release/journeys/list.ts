@@ -46,6 +46,7 @@ export const listJourneys = {
 
     const handle = await app.reach("Drag Wish 3", "img");
     await pickUp(app.tree, handle);
+    assert.deepEqual(app.all(/^Drag /).map(shiftOf), [0, 0, 0], "The last drag moved this one.");
     const pan = panAround(app.tree, handle);
     const moveThrough = async (...distances) => {
       for (const distance of distances) {
