@@ -1,4 +1,4 @@
-/** Writes the app icons, and the in-app art as data addresses that need no loading. */
+/** Writes the app icons, and the in-app art as SVG text that needs no loading. */
 import { writeFileSync } from "node:fs";
 import sharp from "sharp";
 import svgpath from "svgpath";
@@ -11,17 +11,14 @@ import { familyPostbox } from "./postboxDrawing";
 import { toyDrawing } from "./toyDrawings";
 
 // iOS's SVG renderer is reported to misdraw minified arcs, so paths are rewritten as curves.
-function toDataAddress(drawing: string) {
-  const portable = drawing.replace(
-    / d="([^"]+)"/g,
-    (_, path: string) => ` d="${svgpath(path).unarc().rel().round(2).toString()}"`,
+const withCurves = (drawing: string) =>
+  drawing.replace(/(?<= d=")[^"]+/g, (path) =>
+    svgpath(path).unarc().rel().round(2).toString().replace(/\b0\./g, "."),
   );
-  return `data:image/svg+xml;base64,${Buffer.from(portable).toString("base64")}`;
-}
 
 function writeSet(name: string, drawings: Record<string, string>) {
-  const addresses = Object.entries(drawings).map(([id, drawing]) => [id, toDataAddress(drawing)]);
-  writeFileSync(`assets/art/${name}.json`, JSON.stringify(Object.fromEntries(addresses), null, 2));
+  const portable = Object.entries(drawings).map(([id, drawing]) => [id, withCurves(drawing)]);
+  writeFileSync(`assets/art/${name}.json`, JSON.stringify(Object.fromEntries(portable), null, 2));
 }
 
 const setOf = <Id extends string>(ids: Id[], draw: (id: Id) => string) =>
@@ -40,9 +37,7 @@ async function main() {
     activity: art.emoji("scissors"),
     kindness: art.emoji("red-heart"),
     joke: art.emoji("face-with-tears-of-joy"),
-    waiting: art.svg(360, 260, art.snowyNight("snowman")),
-    christmas: art.svg(360, 260, art.snowyNight("teddy-bear")),
-    over: art.svg(360, 260, art.snowyNight("deer")),
+    snowyNight: art.svg(360, 260, art.snowyNight),
   });
   writeSet("seal", {
     wax: art.svg(100, 100, art.waxStamp),

@@ -18,11 +18,15 @@ const ICONS = `
 // A name with one letter from the device's own font looks patched, so all of Nunito's are kept.
 const EVERY_CHARACTER = Array.from({ length: 0xffff }, (_, codePoint) => codePoint);
 
+// Those that text gets by default. The rest, such as fractions and stylistic sets, must be asked for.
+const FEATURES = ["ccmp", "locl", "liga", "calt", "kern", "mark", "mkmk"];
+
 const fromPackage = (file: string) => readFileSync(require.resolve(file));
 
 async function writeSubset(source: string, name: string, codePoints: number[]) {
   const font = await subsetFont(fromPackage(source), String.fromCodePoint(...codePoints), {
     targetFormat: "sfnt",
+    keepFeatures: FEATURES,
   });
   writeFileSync(`assets/fonts/${name}.ttf`, font);
 }

@@ -60,11 +60,11 @@ const SNOWFALL = Array.from({ length: 44 }, (_, flake) => {
   return `<circle cx="${x}" cy="${y}" r="${1 + (flake % 3) * 0.6}"/>`;
 }).join("");
 
-/** A snowy night, 360 × 260, with whoever stands beside the tree. */
-export const snowyNight = (visitor: string) => `<rect width="360" height="260" fill="#24385B"/>
+/** 360 × 260, with room for a visitor to the left of the tree. */
+export const snowyNight = `<rect width="360" height="260" fill="#24385B"/>
 <g fill="#FFFFFF" opacity=".8">${SNOWFALL}</g>${emojiAt("crescent-moon", 282, 18, 52)}
 <path d="M0 186Q80 146 180 180T360 166V260H0Z" fill="#C5D6EA"/>
 ${emojiAt("evergreen-tree", 8, 118, 60)}${emojiAt("evergreen-tree", 300, 124, 56)}
 <path d="M0 216Q110 186 210 208T360 202V260H0Z" fill="#EEF4FB"/>
 ${emojiAt("christmas-tree", 104, 76, 152)}
-${emojiAt("wrapped-gift", 204, 196, 42)}${emojiAt("postbox", 252, 168, 70)}${emojiAt(visitor, 36, 158, 84)}`;
+${emojiAt("wrapped-gift", 204, 196, 42)}${emojiAt("postbox", 252, 168, 70)}`;

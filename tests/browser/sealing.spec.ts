@@ -115,7 +115,7 @@ test("the envelope is addressed, and ends inside the postbox", async ({ app, pag
   await app.control("Press the seal").dispatchEvent("click");
   await page.clock.runFor(1_800);
   const address = await app.text("To Santa").boundingBox();
-  const postbox = await page.locator(`img[src="${art.front}"]`).boundingBox();
+  const postbox = await page.locator(`img[src$="${btoa(art.front)}"]`).boundingBox();
   const slot = postbox.y + postbox.height / 3;
   expect([address.width < postbox.width, address.y > slot]).toEqual([true, true]);
 });

@@ -1,10 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import scenes from "@/assets/art/scenes.json";
+import avatars from "@/assets/art/avatars.json";
+import toys from "@/assets/art/toys.json";
 import { radius, size, space } from "@/constants/theme";
 import { ChildPage } from "@/src/components/ChildPage";
 import { NewChristmasOffer } from "@/src/components/NewChristmasOffer";
-import { Artwork } from "@/src/components/ui/Artwork";
 import { InkText } from "@/src/components/ui/InkText";
 import { themed } from "@/src/components/ui/themed";
 import { sleepsToChristmas } from "@/src/domain/christmasDates";
@@ -12,20 +12,20 @@ import type { Postbox } from "@/src/domain/records";
 import { countInWords } from "@/src/domain/text";
 import { useToday } from "@/src/store/todayStore";
 
-const SCENE_SHAPE = 260 / 360;
+import { SnowyNight } from "./components/SnowyNight";
 
 function viewFor(sleeps: number) {
   if (sleeps > 0) {
     return {
-      scene: scenes.waiting,
+      visitor: avatars.snowman,
       headline: countInWords(sleeps, "sleep"),
       line: "until Christmas Day",
     };
   }
   return sleeps === 0
-    ? { scene: scenes.christmas, headline: "It's Christmas!", line: "Have a wonderful day." }
+    ? { visitor: toys["teddy-bear"], headline: "It's Christmas!", line: "Have a wonderful day." }
     : {
-        scene: scenes.over,
+        visitor: avatars.deer,
         headline: "See you next Christmas",
         line: "Your letter stays in the family postbox.",
       };
@@ -33,13 +33,13 @@ function viewFor(sleeps: number) {
 
 export function CountdownScreen({ postbox }: { postbox: Postbox }) {
   const styles = useStyles();
-  const { scene, headline, line } = viewFor(sleepsToChristmas(useToday()));
+  const { visitor, headline, line } = viewFor(sleepsToChristmas(useToday()));
   const width = Math.min(useWindowDimensions().width, size.readable) - 2 * space.lg;
   return (
     <ChildPage postbox={postbox} title="Countdown" aboveTabs>
       <NewChristmasOffer />
       <View style={styles.card}>
-        <Artwork source={scene} width={width} height={width * SCENE_SHAPE} />
+        <SnowyNight visitor={visitor} width={width} />
         <View style={styles.words}>
           <InkText
             look="hero"
