@@ -9,7 +9,6 @@ import type {
   PostboxContents,
   SealedLetter,
   Settings,
-  Wish,
 } from "@/src/domain/records";
 import { Refusal } from "@/src/domain/refusal";
 import { now } from "@/src/services/clockService";

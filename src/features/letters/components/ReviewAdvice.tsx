@@ -7,9 +7,9 @@ import { namesNoLongerListed } from "@/src/domain/letters/following";
 import { PHOTO_NAME, quoted } from "@/src/domain/letters/wording";
 import type { Draft, Postbox, Wish } from "@/src/domain/records";
 import { joinWithAnd } from "@/src/domain/text";
-import { useToday } from "@/src/store/todayStore";
 import { isUnnamedPhoto } from "@/src/domain/wishTitles";
 import { saveDraft } from "@/src/store/actions/letterActions";
+import { useToday } from "@/src/store/todayStore";
 import { attempt } from "@/src/store/ui/toastStore";
 
 type Props = {
