@@ -53,10 +53,16 @@ export function findLayoutFaults() {
     if (!nameOf(control)) faults.push(`no name: ${control.outerHTML.slice(0, 80)}`);
   }
 
+  // A card previews its note in one line, and its label ends with the whole note.
+  const isNotePreview = (text) =>
+    getComputedStyle(text).textOverflow === "ellipsis" &&
+    text.closest(CONTROLS)?.ariaLabel?.endsWith(`, ${text.textContent}`);
+  const overflows = (text) => text.scrollWidth > text.clientWidth + 1 && !isNotePreview(text);
+
   const texts = all('div[dir="auto"]');
   for (const element of [...controls, ...texts]) {
     let { left, right, top, bottom } = element.getBoundingClientRect();
-    if (texts.includes(element) && element.scrollWidth > element.clientWidth + 1) {
+    if (texts.includes(element) && overflows(element)) {
       faults.push(`text overflows: ${nameOf(element)}`);
     }
     for (let parent = element.parentElement; parent; parent = parent.parentElement) {
