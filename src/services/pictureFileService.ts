@@ -12,7 +12,7 @@ const backup = new Directory(Paths.document, "thumbnail-backup");
 export const NEEDS_THUMBNAIL_BACKUP = Platform.OS === "android";
 
 const folders = NEEDS_THUMBNAIL_BACKUP ? [pictures, backup] : [pictures];
-const namesIn = (folder: Directory) => (folder.exists ? folder.list().map(({ name }) => name) : []);
+const filesIn = (folder: Directory) => (folder.exists ? folder.list() : []);
 
 function findFile(name: string) {
   for (const folder of folders) {
@@ -26,7 +26,9 @@ export const pictureAddress = async (name: string) => findFile(name)?.uri ?? nul
 
 export const pictureBytes = (name: string) => findFile(name)?.size;
 
-export const listPictureFiles = async () => [...new Set(folders.flatMap(namesIn))];
+export const listPictureFiles = async () => [
+  ...new Set(folders.flatMap(filesIn).map(({ name }) => name)),
+];
 
 function placeIn(folder: Directory, name: string) {
   folder.create({ idempotent: true });
@@ -43,14 +45,14 @@ export async function deletePictureFiles(names: string[]) {
   await Promise.all([...deletions, Image.clearMemoryCache()]);
 }
 
-export const listBackedUpFiles = () => namesIn(backup);
+export const backedUpBytesByName = () =>
+  new Map(filesIn(backup).map(({ name, size }) => [name, size]));
 
 // These two are synchronous, so that a deletion cannot come between the look and the copy.
 
 export function addToBackup(name: string) {
-  const [file, copy] = [new File(pictures, name), placeIn(backup, name)];
-  // A copy that was cut off is shorter.
-  if (file.exists && copy.size !== file.size) file.copySync(copy, { overwrite: true });
+  const file = new File(pictures, name);
+  if (file.exists) file.copySync(placeIn(backup, name), { overwrite: true });
 }
 
 export function takeOutOfBackup(name: string) {

@@ -20,17 +20,18 @@ let backedUp: unknown;
 
 type Use = Awaited<ReturnType<typeof findPictureUse>>;
 
-function thumbnailsThatFit(use: Use, inBackup: Set<string>) {
+/** Each one's name and bytes. */
+function thumbnailsThatFit(use: Use, inBackup: Map<string, unknown>) {
   let room = BACKUP_BYTES - use.textLength * MOST_BYTES_PER_CODE_UNIT;
   const roomForUnread = use.unreadKeys.length * MOST_BYTES_PER_RECORD;
-  const fitting = new Set<string>();
+  const fitting = new Map<string, number>();
   // A copy whose use is not known may be a sealed letter's, so it keeps its place.
   for (const thumbnail of [...use.notKnown, ...use.mentioned].map(thumbnailOf)) {
     const bytes = files.pictureBytes(thumbnail);
     if (bytes === undefined || (room < roomForUnread && !inBackup.has(thumbnail))) continue;
     room -= bytes + BYTES_AROUND_A_FILE;
     if (room < 0) break;
-    fitting.add(thumbnail);
+    fitting.set(thumbnail, bytes);
   }
   return fitting;
 }
@@ -40,12 +41,14 @@ async function refresh() {
   if (family === backedUp) return;
   const newestLettersFirst = family.letterIndex.map(({ key }) => key);
   const everyKey = new Set([...newestLettersFirst, ...keysWithPictures(), ...storedKeys()]);
-  const inBackup = files.listBackedUpFiles();
-  const use = await findPictureUse(picturesInFolder(inBackup), [...everyKey], { readsAll: true });
-  const fitting = thumbnailsThatFit(use, new Set(inBackup));
+  const inBackup = files.backedUpBytesByName();
+  const copied = picturesInFolder([...inBackup.keys()]);
+  const use = await findPictureUse(copied, [...everyKey], { readsAll: true });
+  const fitting = thumbnailsThatFit(use, inBackup);
   // Room is made first, so the folder is within its bound wherever this is cut off.
-  for (const name of inBackup) if (!fitting.has(name)) files.takeOutOfBackup(name);
-  for (const name of fitting) files.addToBackup(name);
+  for (const name of inBackup.keys()) if (!fitting.has(name)) files.takeOutOfBackup(name);
+  // A copy that was cut off is shorter.
+  for (const [name, bytes] of fitting) if (inBackup.get(name) !== bytes) files.addToBackup(name);
   if (use.areAllKnown) backedUp = family;
 }
 
