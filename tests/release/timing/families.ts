@@ -24,12 +24,13 @@ const childWith = (nickname, wishCount, letterLength, pastLetters) => ({
   pastLetters,
 });
 
-/** Write it for me, and then the child's own words, to the same length as the typed letter. */
+/** Write it for me, then the child's words. After the timed star, it is as long as the typed letter. */
 function withComposedDraft(child) {
   const stored = Object.entries(storedFamily([child]));
   const read = (kind) => JSON.parse(stored.find(([key]) => key.startsWith(`santa:${kind}`))[1]);
   const today = new Date(SEASON, 10, 20);
-  const { draft } = withComposedLetter({ body: "" }, read("postboxes")[0], read("wishes"), today);
+  const wishes = read("wishes").map((wish) => ({ ...wish, favourite: wish.title === "Wish 2" }));
+  const { draft } = withComposedLetter({ body: "" }, read("postboxes")[0], wishes, today);
   const ownWords = letterOf([...child.draft].length - draft.body.length - 1);
   const { body, appWords } = withTyping(draft, `${draft.body}\n${ownWords}`);
   return { ...child, draft: body, appWords };

@@ -7,6 +7,7 @@ import { fileURLToPath } from "node:url";
 
 import { bundleIn, ReleaseApp } from "../releaseApp";
 import { sourcePlace } from "../sourcePlaces";
+import { exitWithFailure } from "./failure";
 import { FAMILIES, moveIn } from "./families";
 import { VISITS } from "./visits";
 
@@ -88,4 +89,4 @@ async function main() {
   console.log(`\nChrome's developer tools open the last round: ${SAVED_AS}`);
 }
 
-void main();
+main().catch(exitWithFailure);

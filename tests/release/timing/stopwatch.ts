@@ -2,6 +2,7 @@
 import "../pretendPlatform";
 
 import { bundleIn, ReleaseApp } from "../releaseApp";
+import { exitWithFailure } from "./failure";
 import { FAMILIES, moveIn } from "./families";
 import { VISITS } from "./visits";
 
@@ -27,4 +28,4 @@ async function main() {
   console.log(JSON.stringify(samples));
 }
 
-void main();
+main().catch(exitWithFailure);

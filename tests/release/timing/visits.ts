@@ -162,4 +162,4 @@ async function everyAction(app, watch) {
   await tapStep("Delete a postbox", "Delete Postbox", isGone);
 }
 
-export const VISITS = { launchToList, firstDrag, everyAction, starAndKey, leaving };
+export const VISITS = { launchToList, firstDrag, starAndKey, leaving, everyAction };
