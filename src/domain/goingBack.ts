@@ -4,10 +4,11 @@ import { allMentions, appWordsOf } from "./letters/draftEdits";
 import { appsEndingOf, withParagraphAt } from "./letters/ending";
 import { childsWords, hasWords } from "./letters/starters";
 import type { DoorProgress, LastChange, LetterDraft, PostboxContents, Wish } from "./records";
+import { renumbered } from "./wishOrder";
 
 function bothLists(earlier: Wish[], later: Wish[]) {
   const newestById = new Map([...earlier, ...later].map((wish) => [wish.id, wish]));
-  return Array.from(newestById.values(), (wish, order) => ({ ...wish, order }));
+  return renumbered([...newestById.values()]);
 }
 
 function bothDrafts(earlier: LetterDraft | null, later: LetterDraft | null, now: LastChange) {

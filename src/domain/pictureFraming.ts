@@ -1,6 +1,6 @@
 /** What the trim screen shows, kept in the picture's own terms so that it outlasts a turn. */
 import { isScrollingScreenshot } from "./pictureSizes";
-import { clamped, type Extent, type Point, type Trim } from "./pictureTrim";
+import { clamped, fittedIn, type Extent, type Point, type Trim } from "./pictureTrim";
 
 export type FrameShape = "whole" | "square" | "wide" | "tall";
 
@@ -35,7 +35,7 @@ const turnedPoint = ({ x, y }: Point, quarterTurns: number): Point =>
 export function framedExtent({ quarterTurns, shape, zoom }: Framing, picture: Extent) {
   const seen = turnedExtent(picture, quarterTurns);
   const ratio = shape === "whole" ? seen.width / seen.height : RATIOS[shape];
-  const width = Math.min(seen.width, seen.height * ratio) / zoom;
+  const width = fittedIn(seen, ratio).width / zoom;
   return { width, height: width / ratio };
 }
 

@@ -9,6 +9,12 @@ export type Trim = { frame: Frame; quarterTurns: number };
 
 export const UNTRIMMED: Trim = { frame: { x: 0, y: 0, width: 1, height: 1 }, quarterTurns: 0 };
 
+/** As large as fits in `room`. `shape` is width over height, and square if it is not known. */
+export function fittedIn(room: Extent, shape = 1) {
+  const width = Math.min(room.width, room.height * shape);
+  return { width, height: width / shape };
+}
+
 // Less than a point on screen, and more than the rounding of a trip through the cropper.
 const UNNOTICED = 0.0002;
 

@@ -10,9 +10,3 @@ export function noteShape(file: string, { width, height }: Extent) {
   if (!usePictureShapes.getState()[file] && width > 0 && height > 0)
     usePictureShapes.setState({ [file]: width / height });
 }
-
-/** As large as fits in `room`. A toy, and a file that has not been drawn, are square. */
-export function fittedIn(room: Extent, shape = 1) {
-  const width = Math.min(room.width, room.height * shape);
-  return { width, height: width / shape };
-}

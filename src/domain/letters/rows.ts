@@ -1,7 +1,7 @@
 /** iOS draws a text as one bitmap, and a very tall one comes out blank. So a letter is drawn in rows. */
 import { collectGraphemes } from "unicode-segmenter/grapheme";
 
-export const ROW_LIMITS = { units: 1_000, lines: 20 };
+const ROW_LIMITS = { units: 1_000, lines: 20 };
 
 /** The first row of a text that needs several, and how much of the text it uses up. */
 function firstRow(fitting: string, next: string) {

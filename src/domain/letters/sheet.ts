@@ -20,7 +20,7 @@ export const sheetOfDraft = (postbox: Postbox, draft: Draft | null, wishes: Wish
   wishSnapshot: wishes.map(frozen),
 });
 
-export type SealObstacle = { cause: "season" | "letter" | "photos"; message: string };
+type SealObstacle = { cause: "season" | "letter" | "photos"; message: string };
 
 export function sealObstacle(
   { body, season }: Sheet,

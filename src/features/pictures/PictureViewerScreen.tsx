@@ -4,13 +4,13 @@ import { StyleSheet, View } from "react-native";
 import { Gallery, type GalleryRefType } from "react-native-zoom-toolkit";
 
 import { PageFrame } from "@/src/components/PageFrame";
-import { fittedIn, usePictureShapes } from "@/src/components/pictures/pictureShapes";
+import { usePictureShapes } from "@/src/components/pictures/pictureShapes";
 import { WishPicture } from "@/src/components/pictures/WishPicture";
 import { InkText } from "@/src/components/ui/InkText";
 import { MeasuredArea } from "@/src/components/ui/MeasuredArea";
 import { RoundButton } from "@/src/components/ui/RoundButton";
 import type { WishSource } from "@/src/components/wishes/wishSource";
-import type { Extent } from "@/src/domain/pictureTrim";
+import { fittedIn, type Extent } from "@/src/domain/pictureTrim";
 import type { FrozenWish } from "@/src/domain/records";
 import { useFamily } from "@/src/store/familyStore";
 

@@ -6,6 +6,7 @@ import type { Postbox, PostboxContents, PostboxState, Wish } from "@/src/domain/
 import { Refusal } from "@/src/domain/refusal";
 import { isForNextSeason, isSeasonOver, seasonAfter } from "@/src/domain/seasons";
 import { isChangedSinceSeal } from "@/src/domain/sinceSeal";
+import { renumbered } from "@/src/domain/wishOrder";
 import { now } from "@/src/services/clockService";
 
 import { everySealOf, openedContents, useFamily } from "../familyStore";
@@ -53,7 +54,7 @@ async function freshList(postboxId: string, wishes: Wish[]) {
     const held = new Set((await peekRecord(key, decodeLetter))?.wishSnapshot.map(frozenText));
     for (const wish of sought) if (held.has(frozenText(wish))) found.add(wish);
   }
-  return wishes.filter((wish) => !found.has(wish)).map((wish, order) => ({ ...wish, order }));
+  return renumbered(wishes.filter((wish) => !found.has(wish)));
 }
 
 /** Outside Parent Mode the prompt comes first, so that a parent reads it. Undefined if none does. */

@@ -3,6 +3,7 @@ import { MAX_WISHES } from "@/src/domain/limits";
 import type { Wish, WishFields } from "@/src/domain/records";
 import { Refusal } from "@/src/domain/refusal";
 import { isBlank } from "@/src/domain/text";
+import { renumbered } from "@/src/domain/wishOrder";
 import { withTitle } from "@/src/domain/wishTitles";
 import { newId } from "@/src/services/idService";
 
@@ -12,8 +13,7 @@ import { refuseIfUnreadable, saveRecords } from "../persistence/storedRecords";
 import { releasePictures } from "../pictures/pictureCleanup";
 
 function saveWishes(postboxId: string, inOrder: Wish[]) {
-  // A wish that stays as it was keeps its identity, so its card is not drawn again.
-  const wishes = inOrder.map((wish, order) => (wish.order === order ? wish : { ...wish, order }));
+  const wishes = renumbered(inOrder);
   void saveRecords({ [wishesKey(postboxId)]: wishes });
   updateContents(postboxId, { wishes });
 }

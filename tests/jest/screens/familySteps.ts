@@ -23,6 +23,11 @@ export async function write(nickname, words) {
   type("Your letter", words);
 }
 
+export async function openLetter() {
+  await press(/^Pip, /);
+  await press("Letter", "tab");
+}
+
 export async function openCalendar() {
   await press(/^Pip, /);
   await press("Calendar", "tab");

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 
 import { phone } from "../fakes/phone";
 import { family, storedRecords, toasts } from "../family";
-import { addToy, button, openCalendar, pressAll, returnOn, write } from "./familySteps";
+import { addToy, button, openCalendar, openLetter, pressAll, returnOn, write } from "./familySteps";
 import { press, wait } from "./phoneScreens";
 
 const DAY = "2027-12-04T12:00";
@@ -29,11 +29,6 @@ const pip = () => ({
   wishes: storedRecords("wishes:")[0].map(({ title }) => title),
 });
 const AS_SEALED = { status: "sealed", words: "First words", wishes: ["Bike"] };
-
-async function openLetter() {
-  await press(/^Pip, /);
-  await press("Letter", "tab");
-}
 
 test("an unsealed letter comes back", async () => {
   await returnOn(DAY, [PIP]);

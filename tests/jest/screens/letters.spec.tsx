@@ -4,7 +4,7 @@ import { screen } from "@testing-library/react-native";
 import { webpOfSize } from "../fakes/imageManipulator";
 import { phone } from "../fakes/phone";
 import { filesIn, storedRecords } from "../family";
-import { addToy, button, pressAll, returnOn } from "./familySteps";
+import { addToy, button, openLetter, pressAll, returnOn } from "./familySteps";
 import { press, startWith, type, wait } from "./phoneScreens";
 
 const ROBOT = { title: "Robot", picturePath: "toy:robot", favourite: true };
@@ -13,8 +13,7 @@ const letter = () => screen.getByLabelText("Your letter").props.value;
 
 async function composeWith(wishes) {
   await startWith([{ nickname: "Pip", wishes }]);
-  await press(/^Pip, /);
-  await press("Letter", "tab");
+  await openLetter();
   await press("Write it for me");
 }
 
@@ -88,8 +87,7 @@ test("the sheet is signed once, and its foot says who sealed it", async () => {
   await composeWith([]);
   await pressAll("Review", "Seal");
   await returnOn("2027-11-21T12:00");
-  await press(/^Pip, /);
-  await press("Letter", "tab");
+  await openLetter();
   expect(screen.getAllByText(/ Pip$/).map(({ props }) => props.children)).toEqual([
     storedRecords("letter:")[0].body,
     "Sealed by Pip",
@@ -98,8 +96,7 @@ test("the sheet is signed once, and its foot says who sealed it", async () => {
 
 test("a long letter is drawn in rows", async () => {
   await startWith([{ nickname: "Pip", draft: "I have been good. ".repeat(550) }]);
-  await press(/^Pip, /);
-  await press("Letter", "tab");
+  await openLetter();
   await press("Review");
   const lengths = screen
     .getAllByText(/^I have been good/)
@@ -153,7 +150,6 @@ test("a damaged record of the app's sentences costs none of the words", async ()
     takenOver: { wishIds: [], names: [] },
   };
   await startWith([{ nickname: "Pip", draft: "Hello Santa", appWords }]);
-  await press(/^Pip, /);
-  await press("Letter", "tab");
+  await openLetter();
   expect(letter()).toBe("Hello Santa");
 });

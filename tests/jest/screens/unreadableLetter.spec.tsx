@@ -1,12 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
+import { openLetter } from "./familySteps";
 import { press, startApp, wait } from "./phoneScreens";
 import { storedFamily } from "../../support/storedFamily";
 import { phone } from "../fakes/phone";
 
-async function openLetter() {
-  await press(/^Pip, /);
-  await press("Letter", "tab");
+async function readLetter() {
+  await openLetter();
   await wait(1_000);
 }
 
@@ -15,7 +15,7 @@ async function openLetterAfter(spoil) {
   phone.storage = new Map(Object.entries(stored));
   spoil(Object.keys(stored).find((key) => key.includes("letter:")));
   await startApp();
-  await openLetter();
+  await readLetter();
 }
 
 test.each([
@@ -28,7 +28,7 @@ test.each([
     await openLetterAfter(spoil);
     expect(screen.getByText(/got damaged\. Ask a grown-up/)).toBeOnTheScreen();
     await startApp();
-    await openLetter();
+    await readLetter();
     expect(screen.getByText(/got damaged\. Ask a grown-up/)).toBeOnTheScreen();
   },
 );
@@ -38,6 +38,6 @@ test("a child whose sealed letter fails to read is told to reopen the postbox, w
   expect(screen.getByText(/open your postbox again/)).toBeOnTheScreen();
   phone.unreadableKeys.clear();
   await press("Back");
-  await openLetter();
+  await readLetter();
   expect(screen.getByText("I was good.")).toBeOnTheScreen();
 });

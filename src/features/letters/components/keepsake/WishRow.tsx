@@ -2,11 +2,12 @@ import { StyleSheet, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
 import { radius, space, stationery } from "@/constants/theme";
-import { fittedIn, usePictureShapes } from "@/src/components/pictures/pictureShapes";
+import { usePictureShapes } from "@/src/components/pictures/pictureShapes";
 import { WishThumbnail } from "@/src/components/pictures/WishThumbnail";
 import { Glyph } from "@/src/components/ui/Glyph";
 import { WishWords } from "@/src/components/wishes/WishWords";
 import { thumbnailOf } from "@/src/domain/pictureNames";
+import { fittedIn } from "@/src/domain/pictureTrim";
 import type { FrozenWish } from "@/src/domain/records";
 
 import { PAPER_MARGIN } from "./PaperStrip";
